@@ -1,0 +1,17 @@
+from django.db import OperationalError, connection
+
+
+def test_health_returns_ok_without_access_token(anonymous_client):
+    response = anonymous_client.get("/health")
+
+    assert (response.status_code, response.json()) == (200, {"status": "ok"})
+
+
+def test_health_returns_503_when_database_is_unreachable(anonymous_client):
+    def fail_query(*args):
+        raise OperationalError("connection refused")
+
+    with connection.execute_wrapper(fail_query):
+        response = anonymous_client.get("/health")
+
+    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")

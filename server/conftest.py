@@ -1,0 +1,47 @@
+import pytest
+import responses
+from django.core.cache import cache
+from rest_framework_simplejwt.tokens import AccessToken
+
+from accounts.tests.factories import UserFactory
+from api.tests.client import SchemaValidatingClient
+
+
+@pytest.fixture(autouse=True)
+def _reset_throttles():
+    cache.clear()
+
+
+@pytest.fixture(autouse=True)
+def http_mock():
+    """Intercepts every call through `requests`; an unregistered URL raises ConnectionError."""
+    with responses.RequestsMock(assert_all_requests_are_fired=False) as mock:
+        yield mock
+
+
+@pytest.fixture
+def user(db):
+    return UserFactory()
+
+
+@pytest.fixture
+def anonymous_client(db):
+    return SchemaValidatingClient()
+
+
+@pytest.fixture
+def create_client(db):
+    """Returns a function that creates a client signed in as the given user."""
+
+    def create_authenticated_client(user):
+        client = SchemaValidatingClient()
+        client.credentials(HTTP_AUTHORIZATION=f"Bearer {AccessToken.for_user(user)}")
+        return client
+
+    return create_authenticated_client
+
+
+@pytest.fixture
+def api_client(create_client, user):
+    """A client signed in as `user`."""
+    return create_client(user)
