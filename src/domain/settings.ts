@@ -29,3 +29,19 @@ export const DEFAULT_SETTINGS: Settings = {
   defaultReminderMin: 30,
   listOrder: [],
 };
+
+/** The settings that belong to one device and never sync. */
+export interface DeviceSettings {
+  calendarSyncOn: boolean;
+  hasCompletedOnboarding: boolean;
+  hideCompleted: boolean;
+  /** Newest first. */
+  recentSearches: string[];
+}
+
+export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
+  calendarSyncOn: false,
+  hasCompletedOnboarding: false,
+  hideCompleted: false,
+  recentSearches: [],
+};

@@ -1,0 +1,50 @@
+import type { Change, Rows } from './changes';
+import type { TaskTree } from './tree/types';
+
+interface ReassignedRows {
+  /** Each parent comes before its children. */
+  rows: Rows;
+  newIdsByOldId: ReadonlyMap<string, string>;
+}
+
+/** Copies all rows with new ids, as private rows that no server has seen, in the structure that `tree` shows. */
+export function reassignIds(tree: TaskTree, createId: () => string): ReassignedRows {
+  const newIdsByOldId = new Map<string, string>();
+  function getNewId(oldId: string): string {
+    const newId = newIdsByOldId.get(oldId) ?? createId();
+    newIdsByOldId.set(oldId, newId);
+    return newId;
+  }
+
+  const oldRows = tree.getAllRows();
+  const lists = oldRows.lists.map((list) => ({
+    ...list,
+    id: getNewId(list.id),
+    ownerId: null,
+    shared: false,
+  }));
+  const tasks = oldRows.tasks.map((task) => ({
+    ...task,
+    id: getNewId(task.id),
+    listId: getNewId(tree.getListId(task.id) ?? task.listId),
+    parentId: task.parentId !== null && tree.getDepth(task.id) > 1 ? getNewId(task.parentId) : null,
+  }));
+  return { rows: { lists, tasks }, newIdsByOldId };
+}
+
+/** Returns the changes that recreate `rows` on the server, each with its row's own `updatedAt`. */
+export function buildUploadChanges({ lists, tasks }: Rows): Change[] {
+  const creates: Change[] = [];
+  const deletes: Change[] = [];
+  for (const { id: entityId, title, color, createdAt, updatedAt, deleted } of lists) {
+    creates.push({ entity: 'list', entityId, op: 'upsert', payload: { title, color, createdAt, updatedAt } });
+    if (deleted) deletes.push({ entity: 'list', entityId, op: 'delete', payload: { updatedAt } });
+  }
+  // eslint-disable-next-line @typescript-eslint/no-unused-vars -- The server sets deletedAt.
+  for (const { id: entityId, deleted, deletedAt, ...payload } of tasks) {
+    creates.push({ entity: 'task', entityId, op: 'upsert', payload });
+    if (deleted)
+      deletes.push({ entity: 'task', entityId, op: 'delete', payload: { updatedAt: payload.updatedAt } });
+  }
+  return [...creates, ...deletes];
+}

@@ -1,0 +1,49 @@
+import { generateNKeysBetween } from 'fractional-indexing';
+
+import type { Change } from '@/domain/changes';
+
+import { buildTaskChange } from './changeBuilders';
+import type { EditContext } from './types';
+
+const MAX_SORT_KEY_LENGTH = 100;
+
+interface Insertion {
+  siblingIds: readonly string[];
+  index: number;
+  count: number;
+}
+
+interface SortKeyAllocation {
+  sortKeys: string[];
+  /** New keys for the siblings. Empty unless there was no room between the two neighbors. */
+  siblingChanges: Change[];
+}
+
+/** Returns `count` keys between `lower` and `upper`, or null if there is no room. */
+function generateKeys(lower: string | null, upper: string | null, count: number): string[] | null {
+  try {
+    const keys = generateNKeysBetween(lower, upper, count);
+    return keys.every((key) => key.length <= MAX_SORT_KEY_LENGTH) ? keys : null;
+  } catch {
+    // The library throws if the bounds are equal or malformed.
+    return null;
+  }
+}
+
+/** Allocates ascending keys for `count` tasks that are inserted at `index` of `siblingIds`. */
+export function allocateSortKeys(
+  { tree, now }: EditContext,
+  { siblingIds, index, count }: Insertion,
+): SortKeyAllocation {
+  const getSortKey = (id: string | undefined): string | null => (id && tree.getTask(id)?.sortKey) ?? null;
+  const sortKeys = generateKeys(getSortKey(siblingIds[index - 1]), getSortKey(siblingIds[index]), count);
+  if (sortKeys) return { sortKeys, siblingChanges: [] };
+
+  const siblingKeys = generateNKeysBetween(null, null, siblingIds.length + count);
+  const insertedKeys = siblingKeys.splice(index, count);
+  const siblingChanges = siblingIds.flatMap((id, siblingIndex) => {
+    const sibling = tree.getTask(id);
+    return sibling ? [buildTaskChange(now, sibling, { sortKey: siblingKeys[siblingIndex] })] : [];
+  });
+  return { sortKeys: insertedKeys, siblingChanges };
+}

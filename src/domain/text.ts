@@ -1,0 +1,41 @@
+/** Lengths are in code points, as on the server. */
+export const MAX_TITLE_LENGTH = 500;
+export const MAX_NOTES_LENGTH = 5000;
+
+export type TitleError = 'title_blank' | 'title_too_long';
+export type NotesError = 'notes_too_long';
+
+// Control characters other than tab and line breaks, and lone surrogates (the u flag skips valid pairs).
+const INVALID_CHARACTERS = /[\0-\x08\x0E-\x1F\x7F-\x9F\uD800-\uDFFF]/gu;
+const LINE_BREAKS_AND_TABS = /[\t-\r\u2028\u2029]+/g;
+const VISIBLE_CHARACTER = /[^\s\u00AD\u200B-\u200F\u2060]/;
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+function exceedsLength(text: string, maxLength: number): boolean {
+  return text.length > maxLength && countCodePoints(text) > maxLength;
+}
+
+/** Returns `text` as one trimmed line without invalid characters. */
+export function sanitizeTitle(text: string): string {
+  return text.replace(INVALID_CHARACTERS, '').replace(LINE_BREAKS_AND_TABS, ' ').trim();
+}
+
+/** Returns `text` trimmed and without invalid characters, or null if nothing is left. */
+export function sanitizeNotes(text: string | null): string | null {
+  return text?.replace(INVALID_CHARACTERS, '').trim() || null;
+}
+
+/** Validates `text` as it would be stored, that is, after `sanitizeTitle`. */
+export function validateTitle(text: string): TitleError | null {
+  const title = sanitizeTitle(text);
+  if (!VISIBLE_CHARACTER.test(title)) return 'title_blank';
+  return exceedsLength(title, MAX_TITLE_LENGTH) ? 'title_too_long' : null;
+}
+
+/** Validates `text` as it would be stored, that is, after `sanitizeNotes`. */
+export function validateNotes(text: string | null): NotesError | null {
+  return exceedsLength(sanitizeNotes(text) ?? '', MAX_NOTES_LENGTH) ? 'notes_too_long' : null;
+}

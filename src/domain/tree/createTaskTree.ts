@@ -1,0 +1,126 @@
+import { reuseIfEqual } from '@/domain/arrays';
+import type { Rows } from '@/domain/changes';
+import type { Task, TaskList } from '@/domain/types';
+
+import { createDeadlineIndex } from './deadlineIndex';
+import { type Entry, type EntryLocation, visitEntries } from './entry';
+import { createEntryGraph } from './entryGraph';
+import { findNextOpenTasks } from './nextOpenTasks';
+import type { MutableTaskTree, RowUpdate, TreeNode } from './types';
+
+function compareCreationTimes(first: TaskList, second: TaskList): number {
+  return Date.parse(first.createdAt) - Date.parse(second.createdAt) || (first.id < second.id ? -1 : 1);
+}
+
+function getDeletionTimeMs({ row }: Entry): number {
+  return Date.parse(row.deletedAt ?? row.updatedAt);
+}
+
+export function createTaskTree(initialRows: Rows = { lists: [], tasks: [] }): MutableTaskTree {
+  const graph = createEntryGraph();
+  const deadlineIndex = createDeadlineIndex(isDeleted);
+  const deletedRootIds = new Set<string>();
+  let listIds: readonly string[] = [];
+
+  function getEntry(id: string): Entry | undefined {
+    return graph.lists.get(id) ?? graph.tasks.get(id);
+  }
+
+  function getEntries(ids: Iterable<string>): Entry[] {
+    return [...ids].flatMap((id) => getEntry(id) ?? []);
+  }
+
+  function getTask(id: string): Task | undefined {
+    return graph.tasks.get(id)?.row;
+  }
+
+  function getLists(): TaskList[] {
+    return Array.from(graph.lists.values(), (entry) => entry.row);
+  }
+
+  function getLocation(id: string): EntryLocation | undefined {
+    const entry = getEntry(id);
+    return entry && graph.getLocation(entry);
+  }
+
+  function isDeleted(id: string): boolean {
+    return getLocation(id)?.isDeleted ?? true;
+  }
+
+  function indexDeletion(row: Task | TaskList): void {
+    if (row.deleted) deletedRootIds.add(row.id);
+    else deletedRootIds.delete(row.id);
+  }
+
+  function applyRows({ lists, tasks, removedIds = [] }: RowUpdate): void {
+    for (const list of lists) {
+      indexDeletion(list);
+      graph.putList(list);
+    }
+    for (const task of tasks) {
+      indexDeletion(task);
+      deadlineIndex.replaceTask(getTask(task.id), task);
+      graph.putTask(task);
+    }
+    for (const entry of getEntries(removedIds)) {
+      deletedRootIds.delete(entry.row.id);
+      if (entry.kind === 'task') deadlineIndex.replaceTask(entry.row, undefined);
+      graph.remove(entry);
+    }
+    graph.commit();
+
+    if (lists.length > 0 || removedIds.length > 0) {
+      const visibleLists = getLists().filter((list) => !list.deleted);
+      listIds = reuseIfEqual(
+        listIds,
+        visibleLists.sort(compareCreationTimes).map((list) => list.id),
+      );
+    }
+  }
+
+  applyRows(initialRows);
+
+  return {
+    applyRows,
+    isDeleted,
+    getTask,
+    getList: (id) => graph.lists.get(id)?.row,
+    getNode: (id) => getEntry(id)?.node,
+    getTaskNode: (id) => graph.tasks.get(id)?.node,
+    getListNode: (id) => graph.lists.get(id)?.node,
+    getListIds: () => listIds,
+    getListId: (id) => getLocation(id)?.listId,
+    getDepth: (id) => getLocation(id)?.depth ?? 0,
+    getOpenTasksByDeadline: deadlineIndex.getOpenTasksByDeadline,
+    getNextReminders: deadlineIndex.getNextReminders,
+    getNextOpenTasks: (count, listId) => findNextOpenTasks(getEntries(listId ? [listId] : listIds), count),
+    visitSearchEntries: (visit) => visitEntries(getEntries(listIds), { includeDeleted: false }, visit),
+
+    getAncestors(id) {
+      const ancestors: TreeNode[] = [];
+      for (let entry = getEntry(id)?.parent; entry; entry = entry.parent) ancestors.push(entry.node);
+      return ancestors.reverse();
+    },
+
+    getDescendantIds(id, options = { includeDeleted: false }) {
+      const ids: string[] = [];
+      visitEntries(getEntry(id)?.children ?? [], options, (entry) => ids.push(entry.row.id));
+      return ids;
+    },
+
+    getDeletedRoots() {
+      return getEntries(deletedRootIds)
+        .filter((entry) => graph.lists.has(graph.getLocation(entry).listId))
+        .sort((first, second) => getDeletionTimeMs(second) - getDeletionTimeMs(first))
+        .map((entry) => entry.node);
+    },
+
+    getAllRows() {
+      const tasks: Task[] = [];
+      for (const list of graph.lists.values()) {
+        visitEntries(list.children, { includeDeleted: true }, (entry) => tasks.push(entry.row));
+      }
+      return { lists: getLists(), tasks };
+    },
+  };
+}

@@ -1,0 +1,153 @@
+import type { Task, TaskList } from '@/domain/types';
+
+import {
+  type Entry,
+  type EntryLocation,
+  type ListEntry,
+  type TaskEntry,
+  upsertListEntry,
+  upsertTaskEntry,
+} from './entry';
+import { refreshNodes } from './rollup';
+
+/** The entries and their links. After any `putList`, `putTask` and `remove` calls, `commit` makes it readable. */
+interface EntryGraph {
+  lists: ReadonlyMap<string, ListEntry>;
+  tasks: ReadonlyMap<string, TaskEntry>;
+  putList(list: TaskList): void;
+  putTask(task: Task): void;
+  remove(entry: Entry): void;
+  commit(): void;
+  getLocation(entry: Entry): EntryLocation;
+}
+
+/** Returns the tasks on the `parentId` cycles that can be reached from `starts`. */
+function findCycleMembers(
+  starts: Iterable<TaskEntry>,
+  tasks: ReadonlyMap<string, TaskEntry>,
+): Set<TaskEntry> {
+  const getParent = ({ row }: TaskEntry): TaskEntry | undefined =>
+    row.parentId === null ? undefined : tasks.get(row.parentId);
+  const members = new Set<TaskEntry>();
+  const reachedFrom = new Map<TaskEntry, TaskEntry>();
+  for (const start of starts) {
+    let entry: TaskEntry | undefined = start;
+    for (; entry && !reachedFrom.has(entry); entry = getParent(entry)) reachedFrom.set(entry, start);
+    if (!entry || reachedFrom.get(entry) !== start) continue;
+    for (; entry && !members.has(entry); entry = getParent(entry)) members.add(entry);
+  }
+  return members;
+}
+
+export function createEntryGraph(): EntryGraph {
+  const lists = new Map<string, ListEntry>();
+  const tasks = new Map<string, TaskEntry>();
+  // Tasks that are not linked to the parent that their row names: new and moved ones until the next commit, and
+  // those with a missing parent or on a cycle until a later row repairs that.
+  const unresolvedTasks = new Set<TaskEntry>();
+  // Filled on demand and cleared by a move, delete or restore, which therefore never visit the subtree.
+  const locations = new Map<Entry, EntryLocation>();
+  let changedEntries: Entry[] = [];
+
+  function markChildrenStale(parent: Entry | null): void {
+    if (!parent || parent.hasStaleChildren) return;
+    parent.hasStaleChildren = true;
+    changedEntries.push(parent);
+  }
+
+  function invalidateLocations(entry: Entry): void {
+    // A descendant has a cached location only if `entry` has one.
+    if (locations.has(entry)) locations.clear();
+  }
+
+  function setParent(entry: TaskEntry, parent: Entry | null): void {
+    if (entry.parent === parent) return;
+    markChildrenStale(entry.parent);
+    markChildrenStale(parent);
+    invalidateLocations(entry);
+    entry.parent = parent;
+    parent?.children.push(entry);
+    changedEntries.push(entry);
+  }
+
+  function linkUnresolvedTasks(): void {
+    const cycleMembers = findCycleMembers(unresolvedTasks, tasks);
+    for (const entry of unresolvedTasks) {
+      const { listId, parentId } = entry.row;
+      const parent = parentId === null ? lists.get(listId) : tasks.get(parentId);
+      if (parent && !cycleMembers.has(entry)) {
+        setParent(entry, parent);
+        unresolvedTasks.delete(entry);
+      } else {
+        setParent(entry, lists.get(listId) ?? null);
+      }
+    }
+  }
+
+  return {
+    lists,
+    tasks,
+
+    putList(list) {
+      const existing = lists.get(list.id);
+      if (existing && existing.row.deleted !== list.deleted) invalidateLocations(existing);
+      const entry = upsertListEntry(existing, list);
+      lists.set(list.id, entry);
+      changedEntries.push(entry);
+    },
+
+    putTask(task) {
+      const existing = tasks.get(task.id);
+      const previous = existing?.row;
+      const entry = upsertTaskEntry(existing, task);
+      if (!existing) tasks.set(task.id, entry);
+      if (previous?.parentId !== task.parentId || previous.listId !== task.listId) unresolvedTasks.add(entry);
+      if (previous?.deleted !== task.deleted) invalidateLocations(entry);
+      if (previous?.deleted !== task.deleted || previous.sortKey !== task.sortKey)
+        markChildrenStale(entry.parent);
+      changedEntries.push(entry);
+    },
+
+    remove(entry) {
+      for (const child of entry.children) {
+        if (child.parent === entry) unresolvedTasks.add(child);
+      }
+      invalidateLocations(entry);
+      if (entry.kind === 'list') {
+        lists.delete(entry.row.id);
+      } else {
+        tasks.delete(entry.row.id);
+        unresolvedTasks.delete(entry);
+        setParent(entry, null);
+      }
+    },
+
+    commit() {
+      linkUnresolvedTasks();
+      refreshNodes(changedEntries);
+      changedEntries = [];
+    },
+
+    getLocation(entry) {
+      const uncachedEntries: Entry[] = [];
+      let top = entry;
+      for (; top.parent && !locations.has(top); top = top.parent) uncachedEntries.push(top);
+
+      let location =
+        locations.get(top) ??
+        (top.kind === 'list'
+          ? { listId: top.row.id, depth: 0, isDeleted: top.row.deleted }
+          : { listId: top.row.listId, depth: 1, isDeleted: true });
+      locations.set(top, location);
+      for (let next = uncachedEntries.pop(); next; next = uncachedEntries.pop()) {
+        location = {
+          listId: location.listId,
+          depth: location.depth + 1,
+          isDeleted: location.isDeleted || next.row.deleted,
+        };
+        locations.set(next, location);
+      }
+      return location;
+    },
+  };
+}
