@@ -1,0 +1,70 @@
+import { splitIntoChunks } from '@/domain/arrays';
+
+import type { Database } from './types';
+
+const ROWS_PER_STATEMENT = 2000;
+
+/** The type of each field of `Row`. A field's column has the same name in snake case. */
+type FieldTypes<Row> = { [Field in keyof Row]: Row[Field] extends boolean ? 'boolean' : 'text' | 'integer' };
+
+interface Table<Row> {
+  readAll(database: Database): Promise<Row[]>;
+  upsert(database: Database, rows: readonly Row[]): Promise<void>;
+  deleteWhereIn(database: Database, field: keyof Row & string, values: readonly string[]): Promise<void>;
+}
+
+function getColumnName(field: string): string {
+  return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}
+
+/** Runs `sql` for each chunk of `items`, with the chunk as a JSON array in its only parameter. */
+export async function runWithJsonChunks(
+  database: Database,
+  sql: string,
+  items: readonly unknown[],
+): Promise<void> {
+  for (const chunk of splitIntoChunks(items, ROWS_PER_STATEMENT))
+    await database.run(sql, [JSON.stringify(chunk)]);
+}
+
+/**
+ * Defines bulk access to a table. Rows cross the native boundary as one JSON string per chunk, which is much
+ * faster than one value per column.
+ */
+export function defineTable<Row>(tableName: string, fieldTypes: FieldTypes<Row>): Table<Row> {
+  const fields = Object.keys(fieldTypes) as (keyof Row & string)[];
+  const jsonProperties = fields.map((field) => {
+    const column = getColumnName(field);
+    return `'${field}', ${fieldTypes[field] === 'boolean' ? `json(iif(${column}, 'true', 'false'))` : column}`;
+  });
+  const selectPageSql = `
+    SELECT json_group_array(json_object(${jsonProperties.join(', ')})) AS json, max(row_id) AS lastRowId
+    FROM (SELECT rowid AS row_id, * FROM ${tableName} WHERE rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_STATEMENT})`;
+  const upsertSql = `
+    INSERT OR REPLACE INTO ${tableName} (${fields.map(getColumnName).join(', ')})
+    SELECT ${fields.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`;
+
+  return {
+    async readAll(database) {
+      const rows: Row[] = [];
+      for (let afterRowId = 0; ;) {
+        const [page] = await database.query<{ json: string; lastRowId: number | null }>(selectPageSql, [
+          afterRowId,
+        ]);
+        if (!page?.lastRowId) return rows;
+        rows.push(...(JSON.parse(page.json) as Row[]));
+        afterRowId = page.lastRowId;
+      }
+    },
+
+    upsert(database, rows) {
+      const tuples = rows.map((row) => fields.map((field) => row[field]));
+      return runWithJsonChunks(database, upsertSql, tuples);
+    },
+
+    deleteWhereIn(database, field, values) {
+      const sql = `DELETE FROM ${tableName} WHERE ${getColumnName(field)} IN (SELECT value FROM json_each(?))`;
+      return runWithJsonChunks(database, sql, values);
+    },
+  };
+}
