@@ -11,6 +11,6 @@ def generate_invite_code() -> str:
 
 
 def normalize_invite_code(text: str) -> str:
-    """Return `text` in upper case and half width, without spaces, hyphens or other separators."""
+    """Returns `text` in upper case and half width, without spaces, hyphens or other separators."""
     characters = unicodedata.normalize("NFKC", text).upper()
     return "".join(character for character in characters if character.isalnum())

@@ -15,7 +15,7 @@ from tasks.models import Task, TaskList
 
 
 def publish_lists(*, list_ids: Collection[UUID], sync_transaction: SyncTransaction) -> None:
-    """Include the lists, and with them their memberships, in each member's next pull."""
+    """Includes the lists, and with them their memberships, in each member's next pull."""
     TaskList.objects.filter(id__in=list_ids).update(synced_at=sync_transaction.synced_at)
     sync_transaction.affected_user_ids.update(
         Membership.objects.filter(task_list_id__in=list_ids).values_list("user_id", flat=True)
@@ -41,7 +41,7 @@ def delete_memberships(
 
 
 def stop_sharing_lists(*, list_ids: Collection[UUID], sync_transaction: SyncTransaction) -> None:
-    """Make the lists private: remove their editors and revoke their invites."""
+    """Makes the lists private: removes their editors and revokes their invites."""
     editors = Membership.objects.filter(task_list_id__in=list_ids, role=Role.EDITOR)
     delete_memberships(memberships=editors, sync_transaction=sync_transaction)
     Invite.objects.filter(task_list_id__in=list_ids).delete()
@@ -50,7 +50,7 @@ def stop_sharing_lists(*, list_ids: Collection[UUID], sync_transaction: SyncTran
 
 
 def delete_lists(*, lists: QuerySet[TaskList], sync_transaction: SyncTransaction) -> None:
-    """Permanently delete `lists` and their tasks, leaving tombstones for every member."""
+    """Permanently deletes `lists` and their tasks, leaving tombstones for every member."""
     memberships = Membership.objects.filter(task_list__in=lists)
     delete_memberships(memberships=memberships, sync_transaction=sync_transaction)
     lists.delete()

@@ -2,10 +2,9 @@ from collections.abc import Collection
 from uuid import UUID
 
 from django.utils import timezone
-from rest_framework.exceptions import NotFound
 
 from accounts.models import User
-from sharing.errors import ForbiddenError, InviteNotValidError
+from sharing.errors import ForbiddenError, InviteNotValidError, NotFoundError
 from sharing.invite_codes import normalize_invite_code
 from sharing.models import Invite, Membership
 from tasks.models import TaskList
@@ -20,10 +19,10 @@ def get_member_ids_by_list(*, list_ids: Collection[UUID]) -> dict[UUID, set[UUID
 
 
 def get_accessible_list(*, user: User, list_id: UUID) -> TaskList:
-    """Return the list. A missing, deleted and inaccessible list all raise the same `NotFound`."""
+    """Returns the list. A missing, deleted or inaccessible list raises the same error."""
     task_list = TaskList.objects.filter(id=list_id, deleted=False, memberships__user=user).first()
     if task_list is None:
-        raise NotFound(f"listId={list_id} not found.")
+        raise NotFoundError(f"listId={list_id} not found.")
     return task_list
 
 
@@ -38,7 +37,7 @@ def get_current_invite(*, user: User, list_id: UUID) -> Invite:
     task_list = get_owned_list(user=user, list_id=list_id)
     invite = Invite.objects.filter(task_list=task_list, expires_at__gt=timezone.now()).first()
     if invite is None:
-        raise NotFound(f"listId={list_id} has no current invite.")
+        raise NotFoundError(f"listId={list_id} has no current invite.")
     return invite
 
 
@@ -52,5 +51,5 @@ def get_valid_invite(*, code: str) -> Invite:
 
 
 def count_shared_lists(*, user: User) -> int:
-    """Count the shared lists that `user` owns or has joined."""
+    """Counts the shared lists that `user` owns or has joined."""
     return Membership.objects.filter(user=user, task_list__shared=True).count()

@@ -2,11 +2,10 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.utils import timezone
-from rest_framework.exceptions import NotFound
 
 from accounts.models import User
 from billing.selectors import has_premium
-from sharing.errors import ForbiddenError, MemberLimitError, SharedListLimitError
+from sharing.errors import ForbiddenError, MemberLimitError, NotFoundError, SharedListLimitError
 from sharing.invite_codes import generate_invite_code
 from sharing.memberships import (
     add_editor,
@@ -32,7 +31,7 @@ INVITE_LIFETIME = timedelta(days=7)
 
 
 def create_invite(*, user: User, list_id: UUID) -> Invite:
-    """Share the list if it is private, and replace its invite code."""
+    """Shares the list if it is private, and replaces its invite code."""
     with open_sync_transaction(user_id=user.id) as sync_transaction:
         task_list = get_owned_list(user=user, list_id=list_id)
         if not task_list.shared:
@@ -45,7 +44,7 @@ def create_invite(*, user: User, list_id: UUID) -> Invite:
 
 
 def join_list(*, user: User, code: str) -> UUID:
-    """Make `user` an editor of the list with invite `code`, unless a member, and return its id."""
+    """Adds `user` to the list with invite `code`, unless already a member, and returns its id."""
     list_id = get_valid_invite(code=code).task_list_id
     with open_sync_transaction(user_id=user.id, joined_list_id=list_id) as sync_transaction:
         # Raises if the owner revoked the code while this request waited for the lock.
@@ -61,12 +60,12 @@ def join_list(*, user: User, code: str) -> UUID:
 
 
 def remove_member(*, user: User, list_id: UUID, member_id: UUID) -> None:
-    """Remove the editor `member_id` and revoke the invite code, which that editor knows."""
+    """Removes the editor `member_id` and revokes the invite code, which that editor knows."""
     with open_sync_transaction(user_id=user.id) as sync_transaction:
         task_list = get_owned_list(user=user, list_id=list_id)
         memberships = task_list.memberships.filter(user_id=member_id, role=Role.EDITOR)
         if not memberships.exists():
-            raise NotFound(f"userId={member_id} is not an editor of listId={list_id}.")
+            raise NotFoundError(f"userId={member_id} is not an editor of listId={list_id}.")
         delete_memberships(memberships=memberships, sync_transaction=sync_transaction)
         Invite.objects.filter(task_list=task_list).delete()
 
@@ -87,14 +86,14 @@ def stop_sharing(*, user: User, list_id: UUID) -> None:
 
 
 def publish_display_name(*, user: User) -> None:
-    """Send the changed display name of `user` to the members of their lists."""
+    """Sends the changed display name of `user` to the members of their lists."""
     with open_sync_transaction(user_id=user.id) as sync_transaction:
         list_ids = Membership.objects.filter(user=user).values_list("task_list_id", flat=True)
         publish_lists(list_ids=list(list_ids), sync_transaction=sync_transaction)
 
 
 def remove_user_data(*, user: User) -> None:
-    """Delete the lists that `user` owns and leave the others, whose tasks stay.
+    """Deletes the lists that `user` owns and leaves the others, whose tasks stay.
 
     Delete `user` in the same transaction, so that the locks are held until the account is gone.
     """

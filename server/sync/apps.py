@@ -5,4 +5,4 @@ class SyncConfig(AppConfig):
     name = "sync"
 
     def ready(self) -> None:
-        from sync import signals  # noqa: F401, PLC0415 - the import registers the receivers
+        from sync import signals  # noqa: F401 - the import registers the receivers

@@ -17,7 +17,7 @@ def get_group_name(user_id: UUID) -> str:
 
 
 def notify_users(*, user_ids: Iterable[UUID], topic: str | None = None) -> None:
-    """Send a message to the WebSockets of `user_ids` after the current transaction commits.
+    """Sends a message to the WebSockets of `user_ids` after the current transaction commits.
 
     Without `topic` the message tells the devices to pull. A failure is logged and not raised,
     because the data is already committed and devices also pull when they reconnect.

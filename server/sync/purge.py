@@ -18,7 +18,7 @@ RETENTION_PERIOD = timedelta(days=30)
 
 
 def get_owner_ids_to_purge(*, now: datetime) -> set[UUID]:
-    """Return the owners of lists that are expired or contain an expired task."""
+    """Returns the owners of lists that are expired or contain an expired task."""
     lists = TaskList.objects.filter(_build_expiry_filter(now))
     tasks = Task.objects.filter(_build_expiry_filter(now))
     return {
@@ -28,7 +28,7 @@ def get_owner_ids_to_purge(*, now: datetime) -> set[UUID]:
 
 
 def purge_owner_rows(*, owner_id: UUID, now: datetime) -> None:
-    """Replace the expired lists and subtrees in the lists of `owner_id` with tombstones."""
+    """Replaces the expired lists and subtrees in the lists of `owner_id` with tombstones."""
     is_expired = _build_expiry_filter(now)
     with open_sync_transaction(user_id=owner_id) as sync_transaction:
         lists = TaskList.objects.filter(is_expired, owner_id=owner_id)
@@ -38,7 +38,7 @@ def purge_owner_rows(*, owner_id: UUID, now: datetime) -> None:
 
 
 def _purge_subtrees(list_ids_by_root: dict[UUID, UUID], sync_transaction: SyncTransaction) -> None:
-    """Purge the subtrees. Ancestors precede descendants, so nested roots are skipped."""
+    """Purges the subtrees. Ancestors precede descendants, so nested roots are skipped."""
     list_ids = set(list_ids_by_root.values())
     tree = TaskTree(load_task_nodes(list_ids=list_ids))
     task_ids: set[UUID] = set()

@@ -1,3 +1,5 @@
-from typing import Any
+from django.urls import path
 
-websocket_urlpatterns: list[Any] = []
+from sync.consumers import SyncConsumer
+
+websocket_urlpatterns = [path("sync/socket", SyncConsumer.as_asgi())]

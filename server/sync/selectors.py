@@ -49,7 +49,7 @@ class PullPage:
 
 @transaction.atomic
 def get_pull_page(*, user_id: UUID, cursor: Cursor) -> PullPage:
-    """Return the next `PAGE_SIZE` rows after `cursor` that `user_id` can see."""
+    """Returns the next `PAGE_SIZE` rows after `cursor` that `user_id` can see."""
     lock_sync_states(user_id=user_id)
     list_ids = list(
         Membership.objects.filter(user_id=user_id).values_list("task_list_id", flat=True)
@@ -84,7 +84,7 @@ def _read_rows(
     cursor: Cursor,
     id_column: str = "pk",
 ) -> list[KeyedRow]:
-    """Read the rows after `cursor`: one more than a page, to detect whether more follow."""
+    """Reads the rows after `cursor`: one more than a page, to detect whether more follow."""
     columns = get_columns(serializer_class)
     records = (
         queryset.filter(synced_at__gte=cursor.since)

@@ -21,7 +21,7 @@ CHANGE_HANDLERS = {
 
 
 def push_changes(*, user: User, changes: Sequence[Change | InvalidChange]) -> list[ChangeResult]:
-    """Apply `changes` in order in one transaction and return one result for each."""
+    """Applies `changes` in order in one transaction and returns one result for each."""
     try:
         return _apply_batch(user, changes)
     except IntegrityError:

@@ -9,7 +9,7 @@ from sync.transactions import UserDeletedError
 
 @shared_task
 def purge_deleted_rows() -> None:
-    """Purge expired lists and tasks, in one transaction per list owner."""
+    """Purges expired lists and tasks, in one transaction per list owner."""
     now = timezone.now()
     for owner_id in get_owner_ids_to_purge(now=now):
         # Deleting an account also removes its lists, so nothing is left to purge.

@@ -12,7 +12,6 @@ from tasks.models import Task
 from tasks.services import ROWS_PER_QUERY
 
 
-
 class TombstoneKey(NamedTuple):
     user_id: UUID
     entity: str
@@ -20,7 +19,7 @@ class TombstoneKey(NamedTuple):
 
 
 def iterate_membership_keys(*, memberships: Collection[Membership]) -> Iterator[TombstoneKey]:
-    """Yield a key for the list and for each task that each of `memberships` gives access to."""
+    """Yields a key for the list and for each task that each of `memberships` gives access to."""
     user_ids_by_list = defaultdict(list)
     for membership in memberships:
         user_ids_by_list[membership.task_list_id].append(membership.user_id)
@@ -32,7 +31,7 @@ def iterate_membership_keys(*, memberships: Collection[Membership]) -> Iterator[
 
 
 def create_tombstones(*, keys: Iterable[TombstoneKey], sync_transaction: SyncTransaction) -> None:
-    """Record that the users of `keys` lost access to the rows of `keys`."""
+    """Records that the users of `keys` lost access to the rows of `keys`."""
     for chunk in chunked(keys, ROWS_PER_QUERY):
         Tombstone.objects.bulk_create(
             [Tombstone(**key._asdict(), synced_at=sync_transaction.synced_at) for key in chunk],
@@ -44,7 +43,7 @@ def create_tombstones(*, keys: Iterable[TombstoneKey], sync_transaction: SyncTra
 
 
 def delete_tombstones(*, keys: Iterable[TombstoneKey]) -> None:
-    """Delete the tombstones of `keys`, whose users can see those rows again."""
+    """Deletes the tombstones of `keys`, whose users can see those rows again."""
     for chunk in map(set, chunked(keys, ROWS_PER_QUERY)):
         candidates = Tombstone.objects.filter(
             entity_id__in={key.entity_id for key in chunk}

@@ -18,9 +18,6 @@ from sync.notifications import notify_users
 class UserDeletedError(AuthenticationFailed):
     """The account was deleted while the caller waited for its lock."""
 
-    default_code = "user_not_found"
-    default_detail = "The user no longer exists."
-
 
 @dataclass(frozen=True)
 class SyncTransaction:
@@ -34,7 +31,7 @@ class SyncTransaction:
 def open_sync_transaction(
     *, user_id: UUID, joined_list_id: UUID | None = None
 ) -> Iterator[SyncTransaction]:
-    """Open a transaction that locks `user_id` and every user who shares a list with them.
+    """Opens a transaction that locks `user_id` and every user who shares a list with them.
 
     Every write to synced data runs inside one. The members of `joined_list_id` are locked too.
     After the commit, the affected users' devices are told to pull.
@@ -55,7 +52,7 @@ def open_sync_transaction(
 
 
 def lock_sync_states(*, user_id: UUID, other_user_ids: Collection[UUID] = ()) -> datetime:
-    """Lock the users' `SyncState` rows in id order and return the greatest `last_synced_at`."""
+    """Locks the users' `SyncState` rows in id order and returns the greatest `last_synced_at`."""
     last_synced_at_by_user = dict(
         SyncState.objects.select_for_update()
         .filter(user_id__in={user_id, *other_user_ids})

@@ -16,7 +16,7 @@ ROWS_PER_QUERY = 5_000
 
 
 def save_moved_nodes(*, tree: TaskTree, synced_at: datetime) -> None:
-    """Store the list and depth of each moved `TaskNode`. The caller saves `Task` instances."""
+    """Stores the list and depth of each moved `TaskNode`. The caller saves `Task` instances."""
     for chunk in chunked(tree.original_positions.items(), ROWS_PER_QUERY):
         list_ids: dict[UUID, object] = {}
         depth_offsets: dict[UUID, object] = {}
@@ -34,13 +34,13 @@ def save_moved_nodes(*, tree: TaskTree, synced_at: datetime) -> None:
 
 
 def delete_tasks(*, task_ids: Iterable[UUID]) -> None:
-    """Delete the rows of `task_ids`, which must include all of their descendants."""
+    """Deletes the rows of `task_ids`, which must include all of their descendants."""
     for chunk in chunked(task_ids, ROWS_PER_QUERY):
         Task.objects.filter(id__in=chunk).delete()
 
 
 def _build_case_expression(values_by_task: dict[UUID, object]) -> Case:
-    """Return a CASE with one branch per distinct value. The most common value is the default."""
+    """Returns a CASE with one branch per distinct value. The most common value is the default."""
     task_ids_by_value = defaultdict(list)
     for task_id, value in values_by_task.items():
         task_ids_by_value[value].append(task_id)

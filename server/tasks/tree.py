@@ -38,7 +38,7 @@ def load_task_nodes(*, list_ids: Collection[UUID]) -> list[TaskNode]:
 
 
 def get_child_position(*, parent: Node | None, list_id: UUID) -> Position:
-    """Return the position under `parent`, or at the top level of `list_id` if it is None."""
+    """Returns the position under `parent`, or at the top level of `list_id` if it is None."""
     if parent is None:
         return Position(list_id, 0)
     return Position(parent.task_list_id, parent.depth + 1)
@@ -46,7 +46,7 @@ def get_child_position(*, parent: Node | None, list_id: UUID) -> Position:
 
 class TaskTree:
     def __init__(self, nodes: Iterable[Node]) -> None:
-        """Index `nodes`. Of two nodes with the same id, the later one is kept."""
+        """Indexes `nodes`. Of two nodes with the same id, the later one is kept."""
         self.nodes = {node.id: node for node in nodes}
         # For each node whose position changed, the position before its first move.
         self.original_positions: dict[UUID, Position] = {}
@@ -59,14 +59,14 @@ class TaskTree:
         self._children[node.parent_id][node.id] = node
 
     def iterate_path_to_root(self, node_id: UUID | None) -> Iterator[Node]:
-        """Yield the node with `node_id`, then its ancestors."""
+        """Yields the node with `node_id`, then its ancestors."""
         while node_id is not None:
             node = self.nodes[node_id]
             yield node
             node_id = node.parent_id
 
     def iterate_subtree(self, root_id: UUID) -> Iterator[Node]:
-        """Yield the node with `root_id`, then its descendants."""
+        """Yields the node with `root_id`, then its descendants."""
         stack = [self.nodes[root_id]]
         while stack:
             node = stack.pop()
@@ -75,7 +75,7 @@ class TaskTree:
                 stack.extend(children.values())
 
     def move_subtree(self, root: Node, *, parent_id: UUID | None, position: Position) -> None:
-        """Put `root` at `position` under `parent_id`, which must be outside its subtree."""
+        """Puts `root` at `position` under `parent_id`, which must be outside its subtree."""
         del self._children[root.parent_id][root.id]
         root.parent_id = parent_id
         self.add_node(root)

@@ -20,7 +20,7 @@ FIELD_GROUPS = {
 
 
 def normalize_change(change: Change, *, synced_at: datetime) -> Change:
-    """Cap the time of `change` at `synced_at` and fill in the values that the server derives."""
+    """Caps the time of `change` at `synced_at` and fills in the values that the server derives."""
     updated_at = min(change.updated_at, synced_at)
     values = dict(change.values)
     if "done" in values:
@@ -36,7 +36,7 @@ def normalize_change(change: Change, *, synced_at: datetime) -> Change:
 
 
 def select_winning_values(row: SyncedRow, change: Change) -> dict[str, Any]:
-    """Return the values of `change` that are not older than the ones in `row`."""
+    """Returns the values of `change` that are not older than the ones in `row`."""
     timestamp = _convert_to_microseconds(change.updated_at)
     return {
         name: value
@@ -46,7 +46,7 @@ def select_winning_values(row: SyncedRow, change: Change) -> dict[str, Any]:
 
 
 def write_values(row: SyncedRow, values: dict[str, Any], *, updated_at: datetime) -> None:
-    """Set `values` on `row` in memory and record `updated_at` as their time."""
+    """Sets `values` on `row` in memory and records `updated_at` as their time."""
     timestamp = _convert_to_microseconds(updated_at)
     for name, value in values.items():
         setattr(row, name, value)

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from rest_framework import serializers
 
+from api.exception_handler import format_error_detail
 from sync.changes import Change, Entity, InvalidChange, Operation
 from sync.serializers.push import CHANGE_SERIALIZERS, ChangeSerializer
 
@@ -13,7 +14,7 @@ MAX_CHANGES_PER_PUSH = 500
 
 
 def parse_changes(body: object) -> list[Change | InvalidChange]:
-    """Raise `ValidationError` only if `body` cannot be answered with one result per item."""
+    """Raises `ValidationError` only if `body` cannot be answered with one result per item."""
     if not isinstance(body, list) or len(body) > MAX_CHANGES_PER_PUSH:
         raise serializers.ValidationError(
             {"body": f"Expected an array of at most {MAX_CHANGES_PER_PUSH} changes."}
@@ -36,7 +37,7 @@ def _parse_change(
     try:
         data = serializer.run_validation(item)
     except serializers.ValidationError as error:
-        return _build_invalid_change(item, format_validation_error(error.detail))
+        return _build_invalid_change(item, format_error_detail(error.detail))
     values = data["payload"]
     updated_at = values.pop("updated_at")
     return Change(

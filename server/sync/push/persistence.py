@@ -54,7 +54,7 @@ def _save_tasks(working_set: WorkingSet, sync_transaction: SyncTransaction) -> N
 
 
 def _save_moves(working_set: WorkingSet, sync_transaction: SyncTransaction) -> None:
-    """Save the descendants of moved tasks, and the tombstones of tasks that changed lists."""
+    """Saves the descendants of moved tasks, and the tombstones of tasks that changed lists."""
     tree = working_set.tree
     save_moved_nodes(tree=tree, synced_at=sync_transaction.synced_at)
     revoked_keys: list[TombstoneKey] = []
@@ -77,7 +77,7 @@ def _save_settings(working_set: WorkingSet, sync_transaction: SyncTransaction) -
 
 
 def _save_rows(model: type[RowT], rows: list[RowT], synced_at: datetime) -> list[RowT]:
-    """Save `rows` with `synced_at` and return the ones that were inserted."""
+    """Saves `rows` with `synced_at` and returns the ones that were inserted."""
     for row in rows:
         row.synced_at = synced_at
     new_rows = [row for row in rows if row._state.adding]

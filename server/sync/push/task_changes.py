@@ -19,7 +19,7 @@ def apply_task_change(working_set: WorkingSet, change: Change) -> None:
 
 
 def _create_task(working_set: WorkingSet, change: Change) -> None:
-    """Create the task under its parent, else at the top of its list, else in a recovery list."""
+    """Creates the task under its parent, else at the top of its list, else in a recovery list."""
     parent = working_set.tasks.get(change.values["parent_id"])
     list_id, depth = get_child_position(parent=parent, list_id=change.values["task_list_id"])
     if list_id not in working_set.lists:

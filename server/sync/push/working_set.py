@@ -84,7 +84,7 @@ def load_working_set(
 
 
 def _get_move_list_ids(location_changes: list[Change], tasks: dict[UUID, Task]) -> set[UUID]:
-    """Return the source and target lists of `location_changes`, or none if all are creates."""
+    """Returns the source and target lists of `location_changes`, or none if all are creates."""
     task_ids = {change.entity_id for change in location_changes}
     if len(task_ids) == len(location_changes) and task_ids.isdisjoint(tasks):
         return set()

@@ -37,7 +37,7 @@ class TextField(serializers.CharField):
 class EnumField(serializers.ChoiceField):
     """A choice whose error omits the input, because rejection details are stored."""
 
-    default_error_messages = {"invalid_choice": "Not a valid choice."}  # noqa: RUF012
+    default_error_messages = {"invalid_choice": "Not a valid choice."}
 
 
 class TimestampField(serializers.DateTimeField):

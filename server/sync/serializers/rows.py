@@ -18,13 +18,13 @@ Row = dict[str, Any]
 
 class RowSerializer(serializers.Serializer[Row]):
     def to_representation(self, instance: Row) -> Row:
-        """Return `instance`, which was read through `get_columns` and has its JSON keys."""
+        """Returns `instance`, which was read through `get_columns` and has its JSON keys."""
         return instance
 
 
 @cache
 def get_columns(serializer_class: type[RowSerializer]) -> dict[str, str]:
-    """Map each JSON field name of `serializer_class` to its ORM lookup."""
+    """Maps each JSON field name of `serializer_class` to its ORM lookup."""
     fields = serializer_class().fields
     return {name: "__".join(field.source_attrs) for name, field in fields.items()}
 

@@ -1,0 +1,1 @@
+from sync.tests.fixtures import *  # noqa: F403
