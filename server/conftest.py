@@ -1,8 +1,8 @@
 import pytest
 import responses
 from django.core.cache import cache
-from rest_framework_simplejwt.tokens import AccessToken
 
+from accounts.sessions import start_session
 from accounts.tests.factories import UserFactory
 from api.tests.client import SchemaValidatingClient
 
@@ -35,7 +35,7 @@ def create_client(db):
 
     def create_authenticated_client(user):
         client = SchemaValidatingClient()
-        client.credentials(HTTP_AUTHORIZATION=f"Bearer {AccessToken.for_user(user)}")
+        client.credentials(HTTP_AUTHORIZATION=f"Bearer {start_session(user=user).access_token}")
         return client
 
     return create_authenticated_client

@@ -6,6 +6,7 @@ from django.utils import timezone
 
 MAX_DISPLAY_NAME_LENGTH = 100
 MAX_LOCALE_LENGTH = 35
+MAX_SUBJECT_LENGTH = 255
 
 
 class AuthProvider(models.TextChoices):
@@ -18,7 +19,7 @@ class User(AbstractBaseUser):
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
     auth_provider = models.CharField(max_length=10, choices=AuthProvider)
-    provider_subject = models.CharField(max_length=255)
+    provider_subject = models.CharField(max_length=MAX_SUBJECT_LENGTH)
     display_name = models.CharField(max_length=MAX_DISPLAY_NAME_LENGTH, null=True)
     email = models.EmailField(null=True, help_text="Set only if the provider has verified it.")
     locale = models.CharField(max_length=MAX_LOCALE_LENGTH, default="en")
@@ -45,7 +46,7 @@ class User(AbstractBaseUser):
 
 
 class DeviceSession(models.Model):
-    """One sign-in on one device. Deleting the row revokes its refresh tokens."""
+    """One sign-in on one device. Deleting the row revokes its access and refresh tokens."""
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="sessions")

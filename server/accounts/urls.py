@@ -1,3 +1,12 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from accounts import views
+
+urlpatterns = [
+    path("auth/google", views.GoogleSignInView.as_view()),
+    path("auth/apple", views.AppleSignInView.as_view()),
+    path("auth/callback", views.ProviderCallbackView.as_view()),
+    path("auth/refresh", views.RefreshView.as_view()),
+    path("auth/sign-out", views.SignOutView.as_view()),
+    path("account", views.AccountView.as_view()),
+]

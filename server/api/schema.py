@@ -1,10 +1,17 @@
 from typing import Any
 
+from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
 from drf_spectacular.openapi import AutoSchema
 from drf_spectacular.utils import OpenApiResponse
 
 from api.errors import ApiError
 from api.serializers import ErrorSerializer
+
+
+class DeviceSessionScheme(SimpleJWTScheme):
+    """Registers our authentication class as a bearer scheme."""
+
+    target_class = "accounts.authentication.DeviceSessionAuthentication"
 
 
 class ApiSchema(AutoSchema):

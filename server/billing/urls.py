@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from billing import views
+
+urlpatterns = [
+    path("entitlement", views.EntitlementView.as_view()),
+    path("entitlement/verify", views.VerifyReceiptView.as_view()),
+]

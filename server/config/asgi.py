@@ -1,12 +1,16 @@
+import logging
 import os
 
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 
+from config.log_redaction import remove_query_strings
+
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.release")
 http_application = get_asgi_application()
+logging.getLogger("uvicorn.access").addFilter(remove_query_strings)
 
-# Consumers import models, which requires the app registry that the call above loads.
+# Consumers import models, which requires the app registry that get_asgi_application loads.
 from sync.routing import websocket_urlpatterns  # noqa: E402
 
 application = ProtocolTypeRouter(

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from public_holidays import views
+
+urlpatterns = [path("holidays", views.HolidaysView.as_view())]

@@ -36,7 +36,7 @@ TIME_ZONE = "UTC"
 USE_I18N = False
 
 REST_FRAMEWORK: dict[str, Any] = {
-    "DEFAULT_AUTHENTICATION_CLASSES": ["rest_framework_simplejwt.authentication.JWTAuthentication"],
+    "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.DeviceSessionAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["api.parsers.BoundedJSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["api.renderers.ORJSONRenderer"],
@@ -70,6 +70,35 @@ SIMPLE_JWT = {
     "REFRESH_TOKEN_LIFETIME": timedelta(days=180),
 }
 
+# Timeout of each request to an identity provider or a store.
+HTTP_TIMEOUT_SECONDS = 5
+
+APP_REDIRECT_URL = "stepwell://auth"
+ID_TOKEN_VERIFIERS = {
+    "google": "accounts.providers.google.verify_id_token",
+    "apple": "accounts.providers.apple.verify_id_token",
+}
+STORE_CLIENTS = {
+    "app_store": "billing.stores.app_store.AppStoreClient",
+    "google_play": "billing.stores.google_play.GooglePlayClient",
+}
+
+# The release settings read these from the environment. While empty, they verify nothing.
+GOOGLE_CLIENT_IDS: list[str] = []
+APPLE_CLIENT_IDS: list[str] = []
+APPLE_TEAM_ID = ""
+APPLE_KEY_ID = ""
+APPLE_PRIVATE_KEY = ""
+AUTH_CALLBACK_URL = ""
+APP_STORE_BUNDLE_ID = ""
+APP_STORE_ISSUER_ID = ""
+APP_STORE_KEY_ID = ""
+APP_STORE_PRIVATE_KEY = ""
+APP_STORE_ROOT_CERTIFICATE = ""
+GOOGLE_PLAY_PACKAGE_NAME = ""
+GOOGLE_PLAY_SERVICE_ACCOUNT = ""
+ALLOW_SANDBOX_PURCHASES = False
+
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
@@ -77,8 +106,13 @@ CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "formatters": {
+        "default": {
+            "class": "config.log_redaction.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
     "root": {"handlers": ["console"], "level": "INFO"},
     # Replaces Django's default handlers, whose error reports include request data.
     "loggers": {"django": {"handlers": [], "level": "INFO"}},

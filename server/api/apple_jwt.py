@@ -1,0 +1,13 @@
+from datetime import timedelta
+
+import jwt
+from django.utils import timezone
+
+TOKEN_LIFETIME = timedelta(minutes=5)
+
+
+def sign_apple_jwt(*, claims: dict[str, str], key_id: str, private_key: str) -> str:
+    """Returns the short-lived JWT with which this server authenticates to an Apple API."""
+    now = timezone.now()
+    payload = {**claims, "iat": now, "exp": now + TOKEN_LIFETIME}
+    return jwt.encode(payload, private_key, algorithm="ES256", headers={"kid": key_id})

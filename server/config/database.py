@@ -1,0 +1,16 @@
+from typing import Any
+
+import environ
+
+POOL_TIMEOUT_SECONDS = 10
+
+
+def create_pooled_database(*, url: str, pool_size: int) -> dict[str, Any]:
+    """Returns a DATABASES entry whose connection pool recovers from a PostgreSQL restart."""
+    database = environ.Env.db_url_config(url, engine="django.db.backends.postgresql")
+    pool = {"min_size": 1, "max_size": pool_size, "timeout": POOL_TIMEOUT_SECONDS}
+    return {
+        **database,
+        "CONN_HEALTH_CHECKS": True,
+        "OPTIONS": {**database.get("OPTIONS", {}), "pool": pool},
+    }
