@@ -27,12 +27,12 @@ VERIFICATION_ERRORS = (
 
 def decode_signed_payload(jws: str) -> dict[str, Any]:
     """Returns the payload of `jws`. Raises InvalidReceiptError unless the App Store signed it."""
-    roots = x509.load_pem_x509_certificates(settings.APP_STORE_ROOT_CERTIFICATE.encode())
+    root = x509.load_der_x509_certificate(settings.APP_STORE_ROOT_CERTIFICATE)
     try:
         unverified = jwt.decode_complete(jws, options={"verify_signature": False})
         public_key = _verify_chain(
             unverified["header"]["x5c"],
-            roots=roots,
+            root=root,
             signed_at=parse_timestamp_ms(unverified["payload"]["signedDate"]),
         )
         return jwt.decode(jws, public_key, algorithms=["ES256"])
@@ -45,7 +45,7 @@ def parse_timestamp_ms(timestamp_ms: float) -> datetime:
 
 
 def _verify_chain(
-    encoded_chain: list[str], *, roots: list[x509.Certificate], signed_at: datetime
+    encoded_chain: list[str], *, root: x509.Certificate, signed_at: datetime
 ) -> EllipticCurvePublicKey:
     """Returns the leaf's key. Validity is checked at `signed_at`: receipts outlive certificates."""
     leaf, intermediate, _untrusted_root = (
@@ -58,7 +58,7 @@ def _verify_chain(
     )
     verifier = (
         verification.PolicyBuilder()
-        .store(verification.Store(roots))
+        .store(verification.Store([root]))
         .time(signed_at)
         .extension_policies(ca_policy=ca_policy, ee_policy=leaf_policy)
         .build_client_verifier()

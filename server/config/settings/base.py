@@ -12,6 +12,7 @@ INSTALLED_APPS = [
     "rest_framework",
     "drf_spectacular",
     "accounts",
+    "api",
     "billing",
     "public_holidays",
     "sharing",
@@ -94,7 +95,7 @@ APP_STORE_BUNDLE_ID = ""
 APP_STORE_ISSUER_ID = ""
 APP_STORE_KEY_ID = ""
 APP_STORE_PRIVATE_KEY = ""
-APP_STORE_ROOT_CERTIFICATE = ""
+APP_STORE_ROOT_CERTIFICATE = b""
 GOOGLE_PLAY_PACKAGE_NAME = ""
 GOOGLE_PLAY_SERVICE_ACCOUNT = ""
 ALLOW_SANDBOX_PURCHASES = False

@@ -1,27 +1,41 @@
 """Production settings. A missing environment variable stops start-up with its name."""
 
 from datetime import timedelta
+from pathlib import Path
 
 import environ
+from django.core.exceptions import ImproperlyConfigured
 
+from config.database import create_pooled_database
 from config.settings.base import *  # noqa: F403
-from config.settings.base import BASE_DIR, REST_FRAMEWORK
+from config.settings.base import APP_REDIRECT_URL, BASE_DIR, REST_FRAMEWORK
 
-env = environ.Env()
-env.read_env(BASE_DIR / ".env")
+environ.Env.read_env(BASE_DIR / ".env")
+# For any variable NAME, NAME_FILE can give the path of a file that holds the value.
+env = environ.FileAwareEnv()
 
-SECRET_KEY = env.str("SECRET_KEY")
-ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 
-DATABASES = {"default": env.db_url("DATABASE_URL")}
-DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
-DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
-    "min_size": 2,
-    "max_size": env.int("DATABASE_POOL_SIZE", default=10),
-    "timeout": 10,
+def read_required(name: str) -> str:
+    value: str = env.str(name, default="").strip()
+    if not value:
+        raise ImproperlyConfigured(f"Set the {name} environment variable")
+    return value
+
+
+def read_required_list(name: str) -> list[str]:
+    return read_required(name).replace(",", " ").split()
+
+
+SECRET_KEY = read_required("SECRET_KEY")
+ALLOWED_HOSTS = read_required_list("ALLOWED_HOSTS")
+
+DATABASES = {
+    "default": create_pooled_database(
+        url=read_required("DATABASE_URL"), pool_size=env.int("DATABASE_POOL_SIZE", default=10)
+    )
 }
 
-REDIS_URL = env.str("REDIS_URL")
+REDIS_URL = read_required("REDIS_URL")
 CACHES = {
     "default": {
         "BACKEND": "django.core.cache.backends.redis.RedisCache",
@@ -35,13 +49,49 @@ CHANNEL_LAYERS = {
         "CONFIG": {"hosts": [REDIS_URL]},
     }
 }
+
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BEAT_SCHEDULE = {
     "purge-deleted-rows": {
         "task": "sync.tasks.purge_deleted_rows",
         "schedule": timedelta(seconds=env.int("PURGE_INTERVAL_SECONDS", default=3600)),
     },
+    "refresh-due-entitlements": {
+        "task": "billing.tasks.refresh_due_entitlements",
+        "schedule": timedelta(minutes=5),
+    },
+    "revoke-apple-credentials": {
+        "task": "accounts.tasks.revoke_apple_credentials",
+        "schedule": timedelta(hours=1),
+    },
+    "purge-expired-sessions": {
+        "task": "accounts.tasks.purge_expired_sessions",
+        "schedule": timedelta(hours=1),
+    },
 }
+
+globals().update(env.email_url_config(read_required("EMAIL_URL")))
+EMAIL_TIMEOUT = 30
+DEFAULT_FROM_EMAIL = read_required("DEFAULT_FROM_EMAIL")
+
+AUTH_CALLBACK_URL = read_required("AUTH_CALLBACK_URL")
+APP_REDIRECT_URL = env.str("APP_REDIRECT_URL", default=APP_REDIRECT_URL)
+GOOGLE_CLIENT_IDS = read_required_list("GOOGLE_CLIENT_IDS")
+APPLE_CLIENT_IDS = read_required_list("APPLE_CLIENT_IDS")
+APPLE_TEAM_ID = read_required("APPLE_TEAM_ID")
+APPLE_KEY_ID = read_required("APPLE_KEY_ID")
+APPLE_PRIVATE_KEY = read_required("APPLE_PRIVATE_KEY")
+
+APP_STORE_BUNDLE_ID = read_required("APP_STORE_BUNDLE_ID")
+APP_STORE_ISSUER_ID = read_required("APP_STORE_ISSUER_ID")
+APP_STORE_KEY_ID = read_required("APP_STORE_KEY_ID")
+APP_STORE_PRIVATE_KEY = read_required("APP_STORE_PRIVATE_KEY")
+APP_STORE_ROOT_CERTIFICATE = Path(read_required("APP_STORE_ROOT_CERTIFICATE_PATH")).read_bytes()
+ALLOW_SANDBOX_PURCHASES = env.bool("ALLOW_SANDBOX_PURCHASES", default=False)
+
+GOOGLE_PLAY_SERVICE_ACCOUNT = env.str("GOOGLE_PLAY_SERVICE_ACCOUNT", default="")
+if GOOGLE_PLAY_SERVICE_ACCOUNT:
+    GOOGLE_PLAY_PACKAGE_NAME = read_required("GOOGLE_PLAY_PACKAGE_NAME")
 
 # A reverse proxy terminates TLS and sets X-Forwarded-Proto and X-Forwarded-For.
 REST_FRAMEWORK["NUM_PROXIES"] = env.int("PROXY_COUNT", default=1)
