@@ -4,7 +4,10 @@ from django.core.cache import cache
 
 from accounts.sessions import start_session
 from accounts.tests.factories import UserFactory
+from accounts.tests.provider_mocks import AppleMock, GoogleMock
 from api.tests.client import SchemaValidatingClient
+from billing.tests.app_store_mock import AppStoreMock
+from billing.tests.google_play_mock import GooglePlayMock
 
 
 @pytest.fixture(autouse=True)
@@ -17,6 +20,26 @@ def http_mock():
     """Intercepts every call through `requests`; an unregistered URL raises ConnectionError."""
     with responses.RequestsMock(assert_all_requests_are_fired=False) as mock:
         yield mock
+
+
+@pytest.fixture
+def google(http_mock):
+    return GoogleMock(http_mock)
+
+
+@pytest.fixture
+def apple(http_mock, settings):
+    return AppleMock(http_mock, settings)
+
+
+@pytest.fixture
+def app_store(http_mock, settings):
+    return AppStoreMock(http_mock, settings)
+
+
+@pytest.fixture
+def google_play(http_mock, settings):
+    return GooglePlayMock(http_mock, settings)
 
 
 @pytest.fixture
@@ -35,7 +58,7 @@ def create_client(db):
 
     def create_authenticated_client(user):
         client = SchemaValidatingClient()
-        client.credentials(HTTP_AUTHORIZATION=f"Bearer {start_session(user=user).access_token}")
+        client.set_access_token(start_session(user=user).access_token)
         return client
 
     return create_authenticated_client

@@ -3,12 +3,12 @@
 import argparse
 import os
 import sys
+from importlib import import_module
 from pathlib import Path
 
 import django
 import psycopg
 import uvicorn
-from django.conf import settings
 from django.core.management import call_command
 from psycopg import sql
 from psycopg.conninfo import conninfo_to_dict
@@ -34,12 +34,11 @@ def main() -> None:
     arguments = parser.parse_args()
 
     sys.path.insert(0, str(SERVER_DIRECTORY))
-    os.environ["DJANGO_SETTINGS_MODULE"] = (
-        "dev.server.memory_settings" if arguments.memory else "dev.server.settings"
-    )
+    settings_module = "dev.server.memory_settings" if arguments.memory else "dev.server.settings"
+    os.environ["DJANGO_SETTINGS_MODULE"] = settings_module
     if not arguments.memory:
         try:
-            create_missing_database(settings.DATABASE_URL)
+            create_missing_database(import_module(settings_module).DATABASE_URL)
         except psycopg.Error as error:
             reason = str(error).splitlines()[0]
             sys.exit(f"Cannot use PostgreSQL. Start it or set DATABASE_URL ({reason}).")

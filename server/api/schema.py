@@ -8,7 +8,7 @@ from api.errors import ApiError
 from api.serializers import ErrorSerializer
 
 
-class DeviceSessionScheme(SimpleJWTScheme):
+class DeviceSessionScheme(SimpleJWTScheme):  # type: ignore[no-untyped-call]
     """Registers our authentication class as a bearer scheme."""
 
     target_class = "accounts.authentication.DeviceSessionAuthentication"

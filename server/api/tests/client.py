@@ -37,6 +37,9 @@ def validate_response(operation, response):
 class SchemaValidatingClient(APIClient):
     """Fails the test if a response differs from the OpenAPI schema of its operation."""
 
+    def set_access_token(self, access_token):
+        self.credentials(HTTP_AUTHORIZATION=f"Bearer {access_token}")
+
     def request(self, **environ):
         response = super().request(**environ)
         operation = find_operation(environ["REQUEST_METHOD"], environ["PATH_INFO"])

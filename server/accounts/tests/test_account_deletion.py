@@ -1,0 +1,49 @@
+from smtplib import SMTPServerDisconnected
+from unittest.mock import patch
+
+import pytest
+from django.core.mail import EmailMessage
+from kombu.exceptions import OperationalError
+
+from accounts.models import User
+from accounts.tasks import send_deletion_confirmation
+from accounts.tests.factories import UserFactory
+
+pytestmark = pytest.mark.django_db(transaction=True)
+
+
+def test_deletion_removes_only_the_caller(api_client):
+    other_user = UserFactory()
+
+    response = api_client.delete("/account")
+
+    assert response.status_code == 204
+    assert User.objects.get() == other_user
+
+
+def test_deletion_sends_confirmation_in_language_of_user(create_client, mailoutbox):
+    create_client(UserFactory(email="maya@example.com", locale="de")).delete("/account")
+
+    assert [(message.to, message.subject) for message in mailoutbox] == [
+        (["maya@example.com"], "Dein Stepwell-Konto wurde gelöscht")
+    ]
+
+
+def test_deletion_sends_no_mail_without_verified_address(create_client, mailoutbox):
+    create_client(UserFactory(email=None)).delete("/account")
+
+    assert mailoutbox == []
+
+
+def test_deletion_succeeds_during_broker_outage(api_client):
+    with patch.object(send_deletion_confirmation, "delay", side_effect=OperationalError):
+        response = api_client.delete("/account")
+
+    assert response.status_code == 204
+
+
+def test_confirmation_is_retried_after_smtp_error(api_client):
+    with patch.object(EmailMessage, "send", side_effect=[SMTPServerDisconnected, 1]) as send:
+        api_client.delete("/account")
+
+    assert send.call_count == 2
