@@ -3,6 +3,7 @@ import requests
 
 from accounts.models import User
 from accounts.tests.provider_mocks import NONCE_HASH, SUBJECT
+from api.tests.client import get_error
 from api.tests.crypto import generate_ec_key, generate_rsa_key
 
 INVALID_TOKEN_OPTIONS = {
@@ -38,7 +39,7 @@ def test_valid_token_creates_user_for_its_subject(anonymous_client, provider):
 def test_invalid_token_returns_401(anonymous_client, provider, case):
     response = provider.sign_in(anonymous_client, **INVALID_TOKEN_OPTIONS[case])
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_token")
+    assert get_error(response) == (401, "invalid_token")
     assert not User.objects.exists()
 
 
@@ -71,7 +72,7 @@ def test_provider_outage_returns_503(anonymous_client, provider, http_mock, fail
 
     response = provider.sign_in(anonymous_client)
 
-    assert (response.status_code, response.json()["code"]) == (503, "provider_unavailable")
+    assert get_error(response) == (503, "provider_unavailable")
 
 
 def test_public_keys_are_cached_between_sign_ins(anonymous_client, provider):

@@ -48,3 +48,8 @@ class SchemaValidatingClient(APIClient):
         else:
             validate_response(operation, response)
         return response
+
+
+def get_error(response):
+    """Returns the status and the error code of `response`."""
+    return response.status_code, response.json()["code"]

@@ -1,5 +1,7 @@
 from django.db import OperationalError, connection
 
+from api.tests.client import get_error
+
 
 def test_health_returns_ok_without_access_token(anonymous_client):
     response = anonymous_client.get("/health")
@@ -14,4 +16,4 @@ def test_health_returns_503_when_database_is_unreachable(anonymous_client):
     with connection.execute_wrapper(fail_query):
         response = anonymous_client.get("/health")
 
-    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+    assert get_error(response) == (503, "service_unavailable")

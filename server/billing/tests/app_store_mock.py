@@ -68,13 +68,17 @@ class SigningChain:
 
 class AppStoreMock:
     def __init__(self, http_mock, settings):
-        self.chain = SigningChain()
+        self._settings = settings
         self._http_mock = http_mock
         self._api_key = generate_ec_key()
         self._items_by_purchase_id = {}
         settings.APP_STORE_PRIVATE_KEY = encode_private_key(self._api_key)
-        settings.APP_STORE_ROOT_CERTIFICATE = self.chain.root.public_bytes(Encoding.DER)
+        self.set_trusted_chain(SigningChain())
         self.status_endpoint = http_mock.add_callback("GET", STATUS_URL, self._get_statuses)
+
+    def set_trusted_chain(self, chain):
+        self.chain = chain
+        self._settings.APP_STORE_ROOT_CERTIFICATE = chain.root.public_bytes(Encoding.DER)
 
     def set_subscription(
         self, *, purchase_id=PURCHASE_ID, status=ACTIVE, renewal=None, **transaction
