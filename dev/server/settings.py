@@ -13,7 +13,7 @@ DATABASES = {"default": create_pooled_database(url=DATABASE_URL, pool_size=8)}
 
 SECRET_KEY = "a signing key that only the development server uses"
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
-CELERY_BROKER_URL = "memory://"
+CELERY_BROKER_URL = "memory://localhost"
 CELERY_TASK_ALWAYS_EAGER = True
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 

@@ -12,6 +12,7 @@ from billing.errors import InvalidReceiptError, ReceiptInUseError, StoreUnavaila
 from billing.models import Entitlement, Source, Status, Store
 from billing.selectors import get_entitlement_summary, get_recoverable_entitlements, has_premium
 from billing.stores.client import Subscription, create_store_client
+from billing.stores.google_play import PURCHASE_TOKEN_PATTERN
 from sync.notifications import notify_users
 
 logger = logging.getLogger(__name__)
@@ -27,9 +28,8 @@ def verify_receipt(
 
     It is idempotent. Raises ReceiptInUseError if another account owns the subscription.
     """
-    store = store or (Store.APP_STORE if receipt.startswith(JWS_PREFIX) else Store.GOOGLE_PLAY)
     verified_at = timezone.now()
-    subscription = create_store_client(store).verify_receipt(receipt)
+    subscription = create_store_client(store or _infer_store(receipt)).verify_receipt(receipt)
     if subscription.is_sandbox and not settings.ALLOW_SANDBOX_PURCHASES:
         raise InvalidReceiptError("This server does not accept sandbox purchases.")
 
@@ -64,6 +64,12 @@ def recover_premium(*, user_id: UUID) -> None:
     if not has_premium(user_id=user_id):
         for entitlement in get_recoverable_entitlements(user_id=user_id):
             refresh_entitlement(entitlement=entitlement)
+
+
+def _infer_store(receipt: str) -> Store:
+    if PURCHASE_TOKEN_PATTERN.fullmatch(receipt) and not receipt.startswith(JWS_PREFIX):
+        return Store.GOOGLE_PLAY
+    return Store.APP_STORE
 
 
 @transaction.atomic

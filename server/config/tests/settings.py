@@ -9,7 +9,7 @@ DATABASES = {
     )
 }
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
-CELERY_BROKER_URL = "memory://"
+CELERY_BROKER_URL = "memory://localhost"
 CELERY_TASK_ALWAYS_EAGER = True
 
 GOOGLE_CLIENT_IDS = ["other-google-client", "google-client"]
