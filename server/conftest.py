@@ -1,6 +1,6 @@
 import pytest
 import responses
-from django.core.cache import cache
+from django.core.cache import caches
 
 from accounts.sessions import start_session
 from accounts.tests.factories import UserFactory
@@ -11,8 +11,9 @@ from billing.tests.google_play_mock import GooglePlayMock
 
 
 @pytest.fixture(autouse=True)
-def _reset_throttles():
-    cache.clear()
+def _clear_caches():
+    for cache in caches.all():
+        cache.clear()
 
 
 @pytest.fixture(autouse=True)

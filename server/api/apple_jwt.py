@@ -10,4 +10,4 @@ def sign_apple_jwt(*, claims: dict[str, str], key_id: str, private_key: str) -> 
     """Returns the short-lived JWT with which this server authenticates to an Apple API."""
     now = timezone.now()
     payload = {**claims, "iat": now, "exp": now + TOKEN_LIFETIME}
-    return jwt.encode(payload, private_key, algorithm="ES256", headers={"kid": key_id})
+    return jwt.encode(payload, jwt.Key.load(private_key, "ES256"), headers={"kid": key_id})

@@ -1,31 +1,25 @@
-import functools
 from http import HTTPStatus
 
 import jwt
 import requests
-from cachecontrol import CacheControl
-from cachecontrol.heuristics import ExpiresAfter
 from django.conf import settings
 
 from accounts.errors import InvalidTokenError, ProviderUnavailableError
 from accounts.models import AuthProvider
 from accounts.providers.identity import CLOCK_SKEW_SECONDS, Identity, create_identity
+from accounts.providers.public_keys import get_public_keys
 from api.apple_jwt import sign_apple_jwt
 
 ISSUER_URL = "https://appleid.apple.com"
 
 
-@functools.cache
-def get_key_session() -> requests.Session:
-    return CacheControl(requests.Session(), heuristic=ExpiresAfter(minutes=5))
-
-
 def verify_id_token(*, id_token: str, nonce: str) -> Identity:
+    key_set = get_public_keys(f"{ISSUER_URL}/auth/keys")
     try:
         key_id = jwt.get_unverified_header(id_token)["kid"]
         claims = jwt.decode(
             id_token,
-            _fetch_public_keys()[key_id],
+            jwt.PyJWKSet.from_dict(key_set)[key_id],
             algorithms=["RS256"],
             audience=settings.APPLE_CLIENT_IDS,
             issuer=ISSUER_URL,
@@ -55,17 +49,6 @@ def exchange_authorization_code(*, client_id: str, code: str, expected_subject: 
 def revoke_refresh_token(*, client_id: str, refresh_token: str) -> None:
     form = {"token": refresh_token, "token_type_hint": "refresh_token"}
     _post_form("/auth/revoke", client_id=client_id, form=form)
-
-
-def _fetch_public_keys() -> jwt.PyJWKSet:
-    try:
-        response = get_key_session().get(
-            f"{ISSUER_URL}/auth/keys", timeout=settings.HTTP_TIMEOUT_SECONDS
-        )
-        response.raise_for_status()
-        return jwt.PyJWKSet.from_dict(response.json())
-    except (requests.RequestException, jwt.PyJWKSetError) as error:
-        raise ProviderUnavailableError from error
 
 
 def _post_form(path: str, *, client_id: str, form: dict[str, str]) -> requests.Response:

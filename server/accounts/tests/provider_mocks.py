@@ -7,11 +7,8 @@ from urllib.parse import parse_qsl
 
 import jwt
 from cryptography.hazmat.primitives.serialization import Encoding
-from django.utils.http import http_date
 from jwt.algorithms import RSAAlgorithm
 
-from accounts.providers.apple import get_key_session
-from accounts.providers.google import get_certificate_transport
 from api.tests.crypto import (
     create_certificate,
     encode_private_key,
@@ -54,12 +51,10 @@ class GoogleMock(ProviderMock):
     keys_url = "https://www.googleapis.com/oauth2/v1/certs"
 
     def __init__(self, http_mock):
-        get_certificate_transport.cache_clear()
         certificate = create_certificate("Google", SIGNING_KEY).public_bytes(Encoding.PEM)
         self.keys_endpoint = http_mock.get(
             self.keys_url,
             json={KEY_ID: certificate.decode()},
-            headers={"Cache-Control": "public, max-age=20000", "Date": http_date()},
         )
 
 
@@ -73,7 +68,6 @@ class AppleMock(ProviderMock):
     refresh_token = "apple-refresh-token"
 
     def __init__(self, http_mock, settings):
-        get_key_session.cache_clear()
         self.revoked_tokens = []
         self._client_key = generate_ec_key()
         settings.APPLE_PRIVATE_KEY = encode_private_key(self._client_key)
@@ -82,7 +76,6 @@ class AppleMock(ProviderMock):
         self.keys_endpoint = http_mock.get(
             self.keys_url,
             json={"keys": [{**jwk, "kid": KEY_ID, "use": "sig", "alg": "RS256"}]},
-            headers={"Cache-Control": "no-store", "Date": http_date()},
         )
         http_mock.add_callback("POST", self.token_url, self._exchange_code)
         http_mock.add_callback("POST", self.revoke_url, self._revoke_token)

@@ -35,7 +35,7 @@ def decode_signed_payload(jws: str) -> dict[str, Any]:
             root=root,
             signed_at=parse_timestamp_ms(unverified["payload"]["signedDate"]),
         )
-        return jwt.decode(jws, public_key, algorithms=["ES256"])
+        return jwt.decode(jws, jwt.Key.load(public_key, "ES256"), algorithms=["ES256"])
     except MALFORMED_INPUT_ERRORS + VERIFICATION_ERRORS as error:
         raise InvalidReceiptError("The receipt has no valid App Store signature.") from error
 

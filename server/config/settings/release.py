@@ -8,7 +8,7 @@ from django.core.exceptions import ImproperlyConfigured
 
 from config.database import create_pooled_database
 from config.settings.base import *  # noqa: F403
-from config.settings.base import APP_REDIRECT_URL, BASE_DIR, REST_FRAMEWORK
+from config.settings.base import APP_REDIRECT_URL, BASE_DIR, CACHES, REST_FRAMEWORK
 
 environ.Env.read_env(BASE_DIR / ".env")
 # For any variable NAME, NAME_FILE can give the path of a file that holds the value.
@@ -36,12 +36,10 @@ DATABASES = {
 }
 
 REDIS_URL = read_required("REDIS_URL")
-CACHES = {
-    "default": {
-        "BACKEND": "django.core.cache.backends.redis.RedisCache",
-        "LOCATION": REDIS_URL,
-        "OPTIONS": {"socket_connect_timeout": 1, "socket_timeout": 1},
-    }
+CACHES["default"] = {
+    "BACKEND": "django.core.cache.backends.redis.RedisCache",
+    "LOCATION": REDIS_URL,
+    "OPTIONS": {"socket_connect_timeout": 1, "socket_timeout": 1},
 }
 CHANNEL_LAYERS = {
     "default": {
