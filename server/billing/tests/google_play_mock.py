@@ -46,7 +46,7 @@ class GooglePlayMock:
         http_mock.post(
             SERVICE_ACCOUNT["token_uri"], json={"access_token": "oauth-token", "expires_in": 3600}
         )
-        matchers = [header_matcher({"Authorization": "Bearer oauth-token"})]
+        matchers = [header_matcher({"authorization": "Bearer oauth-token"})]
         http_mock.add_callback("GET", SUBSCRIPTION_URL, self._get_purchase, match=matchers)
         http_mock.add_callback("POST", ACKNOWLEDGE_URL, self._acknowledge_purchase, match=matchers)
 
