@@ -3,6 +3,322 @@ info:
   title: Stepwell API
   version: 1.0.0
 paths:
+  /account:
+    delete:
+      operationId: deleteAccount
+      description: Deletes the caller's account and the lists that it owns.
+      tags:
+      - account
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/apple:
+    post:
+      operationId: signInWithApple
+      description: Exchanges an Apple ID token for a session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppleSignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResponse'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`invalid_token`: The token is invalid, expired or revoked.'
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`provider_unavailable`: The identity provider is unavailable.'
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/callback:
+    get:
+      operationId: forwardProviderQuery
+      description: Forwards a provider's response to the app, because providers redirect
+        only to HTTPS URLs.
+      parameters:
+      - in: query
+        name: code
+        schema:
+          type: string
+          maxLength: 8192
+          minLength: 1
+      - in: query
+        name: error
+        schema:
+          type: string
+          maxLength: 8192
+          minLength: 1
+      - in: query
+        name: id_token
+        schema:
+          type: string
+          maxLength: 8192
+          minLength: 1
+      - in: query
+        name: state
+        schema:
+          type: string
+          maxLength: 8192
+          minLength: 1
+      - in: query
+        name: user
+        schema:
+          type: string
+          maxLength: 8192
+          minLength: 1
+      tags:
+      - auth
+      responses:
+        '303':
+          description: Redirect to the app, with the parameters in the fragment.
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: forwardProviderForm
+      description: Forwards a provider's response to the app, because providers redirect
+        only to HTTPS URLs.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/x-www-form-urlencoded:
+            schema:
+              $ref: '#/components/schemas/ProviderCallback'
+      responses:
+        '303':
+          description: Redirect to the app, with the parameters in the fragment.
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/google:
+    post:
+      operationId: signInWithGoogle
+      description: Exchanges a Google ID token for a session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResponse'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`invalid_token`: The token is invalid, expired or revoked.'
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`provider_unavailable`: The identity provider is unavailable.'
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      description: Rotates the tokens. It can be repeated until the new refresh token
+        has been used.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`invalid_token`: The token is invalid, expired or revoked.'
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      description: Revokes this device's access and refresh tokens.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /entitlement:
+    get:
+      operationId: getEntitlement
+      description: Returns the account's best entitlement from either store.
+      tags:
+      - entitlement
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /entitlement/verify:
+    post:
+      operationId: verifyReceipt
+      description: Records a purchase or a restore, and returns the account's best
+        entitlement.
+      tags:
+      - entitlement
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyReceiptRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`invalid_receipt`: The receipt is not a valid Stepwell Premium
+            purchase.'
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`receipt_in_use`: The purchase belongs to another account.'
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`store_unavailable`: The store could not confirm the purchase.
+            Retry with the same receipt.'
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: getHealth
@@ -15,6 +331,80 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: Retry later.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /holidays:
+    get:
+      operationId: getHolidays
+      description: Lists a country's public holidays in one year, in date order.
+      parameters:
+      - in: query
+        name: country
+        schema:
+          enum:
+          - AE
+          - AR
+          - AT
+          - AU
+          - BE
+          - BR
+          - CA
+          - CH
+          - CL
+          - CO
+          - DE
+          - EG
+          - ES
+          - FR
+          - GB
+          - ID
+          - IN
+          - IT
+          - JP
+          - KR
+          - MA
+          - MX
+          - NG
+          - NL
+          - PH
+          - PL
+          - PT
+          - RU
+          - SA
+          - TR
+          - US
+          - VN
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: year
+        schema:
+          type: integer
+          maximum: 2100
+          minimum: 2000
+        required: true
+      tags:
+      - holidays
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Holiday'
           description: ''
         4XX:
           description: The request was refused.
@@ -356,6 +746,28 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AppleSignInRequest:
+      type: object
+      properties:
+        idToken:
+          type: string
+          maxLength: 8192
+        nonce:
+          type: string
+          description: The value whose hex SHA-256 the provider received.
+          maxLength: 8192
+        locale:
+          type: string
+          description: BCP 47 language tag.
+          maxLength: 35
+        authorizationCode:
+          type: string
+          maxLength: 8192
+        displayName:
+          type: string
+      required:
+      - idToken
+      - nonce
     ChangeResult:
       type: object
       properties:
@@ -399,6 +811,54 @@ components:
       required:
       - afterId
       - since
+    Entitlement:
+      type: object
+      properties:
+        premium:
+          type: boolean
+        status:
+          enum:
+          - none
+          - active
+          - grace
+          - expired
+          - refunded
+          type: string
+        productId:
+          type:
+          - string
+          - 'null'
+        expiresAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        willRenew:
+          type: boolean
+        store:
+          enum:
+          - app_store
+          - google_play
+          - null
+          type:
+          - string
+          - 'null'
+        source:
+          enum:
+          - store
+          - restore
+          - null
+          type:
+          - string
+          - 'null'
+      required:
+      - expiresAt
+      - premium
+      - productId
+      - source
+      - status
+      - store
+      - willRenew
     Error:
       type: object
       properties:
@@ -420,6 +880,21 @@ components:
           type: string
       required:
       - status
+    Holiday:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        localName:
+          type: string
+        name:
+          type: string
+          description: The English name.
+      required:
+      - date
+      - localName
+      - name
     Invite:
       type: object
       properties:
@@ -600,6 +1075,25 @@ components:
           list: '#/components/schemas/ListChange'
           task: '#/components/schemas/TaskChange'
           settings: '#/components/schemas/SettingsChange'
+    ProviderCallback:
+      type: object
+      description: The OAuth response parameters that are forwarded to the app.
+      properties:
+        state:
+          type: string
+          maxLength: 8192
+        id_token:
+          type: string
+          maxLength: 8192
+        code:
+          type: string
+          maxLength: 8192
+        user:
+          type: string
+          maxLength: 8192
+        error:
+          type: string
+          maxLength: 8192
     PullResponse:
       type: object
       properties:
@@ -645,6 +1139,14 @@ components:
             $ref: '#/components/schemas/ChangeResult'
       required:
       - results
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refreshToken:
+          type: string
+          maxLength: 8192
+      required:
+      - refreshToken
     SettingsChange:
       type: object
       description: '`entityId` is the id of the signed-in user.'
@@ -813,6 +1315,36 @@ components:
       - speechLocale
       - theme
       - updatedAt
+    SignInRequest:
+      type: object
+      properties:
+        idToken:
+          type: string
+          maxLength: 8192
+        nonce:
+          type: string
+          description: The value whose hex SHA-256 the provider received.
+          maxLength: 8192
+        locale:
+          type: string
+          description: BCP 47 language tag.
+          maxLength: 35
+      required:
+      - idToken
+      - nonce
+    SignInResponse:
+      type: object
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - accessToken
+      - refreshToken
+      - user
     TaskChange:
       type: object
       properties:
@@ -1015,6 +1547,16 @@ components:
       - title
       - updatedAt
       - updatedBy
+    TokenPair:
+      type: object
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+      required:
+      - accessToken
+      - refreshToken
     Tombstone:
       type: object
       properties:
@@ -1029,6 +1571,58 @@ components:
       required:
       - entity
       - entityId
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        authProvider:
+          enum:
+          - google
+          - apple
+          type: string
+        displayName:
+          type:
+          - string
+          - 'null'
+        email:
+          type:
+          - string
+          - 'null'
+          format: email
+        locale:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - authProvider
+      - createdAt
+      - displayName
+      - email
+      - id
+      - locale
+    VerifyReceiptRequest:
+      type: object
+      properties:
+        receipt:
+          type: string
+          description: A signed App Store transaction or a Google Play purchase token.
+          maxLength: 20000
+        store:
+          enum:
+          - app_store
+          - google_play
+          type: string
+          description: If absent, the receipt's format decides.
+        source:
+          enum:
+          - store
+          - restore
+          type: string
+      required:
+      - receipt
   securitySchemes:
     jwtAuth:
       type: http

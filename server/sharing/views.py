@@ -8,6 +8,7 @@ from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
 from api.schema import describe_errors
+from api.serializers import validate_input
 from api.throttles import JoinBurstThrottle, JoinDailyThrottle
 from sharing.errors import (
     ForbiddenError,
@@ -58,9 +59,8 @@ class JoinView(APIView):
     )
     def post(self, request: Request) -> Response:
         """Joins a list as an editor. For a member of the list, it only returns the list's id."""
-        body = JoinRequestSerializer(data=request.data)
-        body.is_valid(raise_exception=True)
-        list_id = join_list(user=get_request_user(request), code=body.validated_data["code"])
+        body = validate_input(JoinRequestSerializer, request.data)
+        list_id = join_list(user=get_request_user(request), code=body["code"])
         return Response(JoinResponseSerializer({"list_id": list_id}).data)
 
 

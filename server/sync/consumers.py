@@ -6,8 +6,8 @@ from typing import Any
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from rest_framework.exceptions import AuthenticationFailed
-from rest_framework_simplejwt.authentication import JWTAuthentication
 
+from accounts.authentication import DeviceSessionAuthentication
 from sync.notifications import get_group_name
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
@@ -66,6 +66,6 @@ def _authenticate_message(message: str) -> tuple[str, int]:
         raw_token = str(json.loads(message)["accessToken"]).encode()
     except (ValueError, KeyError, TypeError, RecursionError) as error:
         raise AuthenticationFailed from error
-    authentication = JWTAuthentication()
+    authentication = DeviceSessionAuthentication()
     token = authentication.get_validated_token(raw_token)
     return get_group_name(authentication.get_user(token).pk), token["exp"]

@@ -4,6 +4,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
+from api.serializers import validate_input
 from api.throttles import SyncThrottle
 from sync.push.parsing import parse_changes
 from sync.selectors import Cursor, get_pull_page
@@ -38,8 +39,6 @@ class PullView(APIView):
     )
     def get(self, request: Request) -> Response:
         """Returns the next 5,000 rows that changed after the cursor."""
-        query = PullQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
-        cursor = Cursor(**query.validated_data)
+        cursor = Cursor(**validate_input(PullQuerySerializer, request.query_params))
         page = get_pull_page(user_id=get_request_user(request).id, cursor=cursor)
         return Response(PullResponseSerializer(page).data)

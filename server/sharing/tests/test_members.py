@@ -1,6 +1,6 @@
 import pytest
 
-from sharing.services import remove_user_data
+from accounts.services import delete_account
 from sync.tests.changes import build_change, build_delete
 
 
@@ -12,13 +12,8 @@ def end_membership(request, owner, editor, list_id):
         "leaving": lambda: editor.leave_list(list_id),
         "stop sharing": lambda: owner.stop_sharing(list_id),
         "list deletion": lambda: owner.push(build_delete("list", list_id)),
-        "account deletion": lambda: delete_account(owner),
+        "account deletion": lambda: delete_account(user=owner.user),
     }[request.param]
-
-
-def delete_account(device):
-    remove_user_data(user=device.user)
-    device.user.delete()
 
 
 def pull_member_ids(device, list_id):
@@ -128,7 +123,7 @@ def test_deleted_shared_list_is_private_when_restored(owner, editor, list_id):
 def test_tasks_of_a_deleted_editor_stay_in_the_list(owner, editor, list_id):
     task_id = editor.create_task(list_id)
 
-    delete_account(editor)
+    delete_account(user=editor.user)
 
     assert task_id in owner.pull().tasks
 
@@ -136,6 +131,6 @@ def test_tasks_of_a_deleted_editor_stay_in_the_list(owner, editor, list_id):
 def test_deleted_editor_is_removed_from_the_memberships(owner, editor, list_id):
     owner.pull()
 
-    delete_account(editor)
+    delete_account(user=editor.user)
 
     assert pull_member_ids(owner, list_id) == [owner.user_id]

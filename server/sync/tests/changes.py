@@ -1,9 +1,7 @@
 """Builds changes in their wire format."""
 
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from uuid import uuid4
-
-from django.utils import timezone
 
 
 def generate_id():
@@ -12,7 +10,7 @@ def generate_id():
 
 def format_time(**offset):
     """Returns the current time plus `offset` (arguments of `timedelta`) in the wire format."""
-    return (timezone.now() + timedelta(**offset)).isoformat().replace("+00:00", "Z")
+    return (datetime.now(UTC) + timedelta(**offset)).isoformat().replace("+00:00", "Z")
 
 
 def build_change(entity, entity_id, op="upsert", **payload):

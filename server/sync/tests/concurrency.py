@@ -1,55 +1,38 @@
 import time
-from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier, Event
+from threading import Event
 
-from django.db import connection
+from django.db import connection, transaction
 
-from sync.transactions import open_sync_transaction
+from api.tests.concurrency import run_concurrently
 
 TIMEOUT_SECONDS = 30
+BLOCKED_CONNECTIONS_QUERY = """
+    SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))
+"""
 
 
-def run_concurrently(*functions):
-    """Runs each function in its own thread and database connection and returns the results."""
-    barrier = Barrier(len(functions), timeout=TIMEOUT_SECONDS)
-
-    def run_function(function):
-        try:
-            connection.ensure_connection()
-            barrier.wait()
-            return function()
-        finally:
-            connection.close()
-
-    with ThreadPoolExecutor(len(functions)) as executor:
-        return list(executor.map(run_function, functions, timeout=TIMEOUT_SECONDS))
-
-
-def run_while_locked(*, user, locked_function, blocked_function):
-    """Runs `locked_function` under the lock of `user` while `blocked_function` waits for it.
+def run_during_transaction(*, write_function, blocked_function):
+    """Commits the writes of `write_function` once `blocked_function` waits for one of its locks.
 
     Returns the result of `blocked_function`.
     """
-    is_locked = Event()
+    has_written = Event()
 
-    def hold_lock():
-        with open_sync_transaction(user_id=user.id):
-            is_locked.set()
-            wait_until_blocking_another_connection()
-            locked_function()
+    def run_writer():
+        with transaction.atomic():
+            write_function()
+            has_written.set()
+            wait_for_blocked_connection()
 
-    def request_lock():
-        assert is_locked.wait(TIMEOUT_SECONDS)
+    def run_after_write():
+        assert has_written.wait(TIMEOUT_SECONDS)
         return blocked_function()
 
-    return run_concurrently(hold_lock, request_lock)[1]
+    return run_concurrently(run_writer, run_after_write)[1]
 
 
-def wait_until_blocking_another_connection():
+def wait_for_blocked_connection():
     deadline = time.monotonic() + TIMEOUT_SECONDS
-    query = (
-        "SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-    )
     with connection.cursor() as cursor:
-        while not cursor.execute(query).fetchone():
-            assert time.monotonic() < deadline, "No connection waited for the lock"
+        while not cursor.execute(BLOCKED_CONNECTIONS_QUERY).fetchone():
+            assert time.monotonic() < deadline, "No connection waited for a lock"

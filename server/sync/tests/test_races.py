@@ -5,12 +5,14 @@ from uuid import UUID
 import pytest
 from django.db import transaction
 
-from sharing.services import join_list, remove_member, remove_user_data
+from accounts.services import delete_account
+from api.tests.concurrency import run_concurrently
+from sharing.services import join_list, remove_member
 from sync.models import SyncState
 from sync.push.parsing import parse_changes
 from sync.services import push_changes
 from sync.tests.changes import build_move, build_task_create, build_task_edit, generate_id
-from sync.tests.concurrency import run_concurrently, run_while_locked
+from sync.tests.concurrency import run_during_transaction
 from sync.transactions import open_sync_transaction
 from tasks.models import Task, TaskList
 
@@ -73,9 +75,8 @@ def test_pulls_during_concurrent_pushes_miss_no_task(create_device, owner, edito
 def test_pull_waits_for_an_uncommitted_push(owner, list_id):
     change = build_task_create(list_id)
 
-    page = run_while_locked(
-        user=owner.user,
-        locked_function=lambda: push_changes(user=owner.user, changes=parse_changes([change])),
+    page = run_during_transaction(
+        write_function=lambda: push_changes(user=owner.user, changes=parse_changes([change])),
         blocked_function=owner.pull_page,
     )
 
@@ -93,9 +94,8 @@ def test_transaction_locks_a_member_who_joined_while_it_waited(owner, non_member
         with open_sync_transaction(user_id=owner.user.id):
             return run_concurrently(get_unlocked_user_ids)[0]
 
-    unlocked_user_ids = run_while_locked(
-        user=owner.user,
-        locked_function=lambda: join_list(user=non_member.user, code=code),
+    unlocked_user_ids = run_during_transaction(
+        write_function=lambda: join_list(user=non_member.user, code=code),
         blocked_function=inspect_locks,
     )
 
@@ -103,9 +103,8 @@ def test_transaction_locks_a_member_who_joined_while_it_waited(owner, non_member
 
 
 def test_push_of_a_member_removed_while_it_waited_is_rejected(owner, editor, list_id, task_id):
-    code = run_while_locked(
-        user=owner.user,
-        locked_function=lambda: remove_member(
+    code = run_during_transaction(
+        write_function=lambda: remove_member(
             user=owner.user, list_id=UUID(list_id), member_id=editor.user.id
         ),
         blocked_function=lambda: editor.push_change(build_task_edit(task_id, title="Sand")),
@@ -115,13 +114,8 @@ def test_push_of_a_member_removed_while_it_waited_is_rejected(owner, editor, lis
 
 
 def test_push_of_an_account_deleted_while_it_waited_returns_401(owner, list_id):
-    def delete_account():
-        remove_user_data(user=owner.user)
-        owner.user.delete()
-
-    response = run_while_locked(
-        user=owner.user,
-        locked_function=delete_account,
+    response = run_during_transaction(
+        write_function=lambda: delete_account(user=owner.user),
         blocked_function=lambda: owner.client.post("/sync/push", [build_task_create(list_id)]),
     )
 
@@ -132,9 +126,8 @@ def test_create_does_not_overwrite_a_concurrent_row_of_another_user(owner, non_m
     change = build_task_create(list_id)
     competing_change = build_task_create(non_member.create_list(), task_id=change["entityId"])
 
-    code = run_while_locked(
-        user=owner.user,
-        locked_function=lambda: push_changes(user=owner.user, changes=parse_changes([change])),
+    code = run_during_transaction(
+        write_function=lambda: push_changes(user=owner.user, changes=parse_changes([change])),
         blocked_function=lambda: non_member.push_change(competing_change),
     )
 

@@ -5,7 +5,7 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
-from sharing.services import remove_user_data
+from accounts.services import delete_account
 from sync.models import Tombstone
 from sync.purge import purge_owner_rows
 from sync.tests.changes import (
@@ -107,6 +107,6 @@ def test_deep_subtree_is_purged(owner, chain_ids):
 
 
 def test_deep_subtree_is_removed_with_its_account(owner, chain_ids):
-    remove_user_data(user=owner.user)
+    delete_account(user=owner.user)
 
     assert not Task.objects.exists()

@@ -3,8 +3,9 @@ from channels.db import database_sync_to_async
 from channels.layers import InMemoryChannelLayer
 from channels.testing import WebsocketCommunicator
 from django.db import transaction
-from rest_framework_simplejwt.tokens import AccessToken, RefreshToken
+from rest_framework_simplejwt.tokens import AccessToken
 
+from accounts.sessions import start_session
 from config.asgi import application
 from sync.notifications import notify_users
 
@@ -12,6 +13,8 @@ pytestmark = pytest.mark.django_db(transaction=True)
 
 TIMEOUT_SECONDS = 10
 UNAUTHORIZED_CLOSE = {"type": "websocket.close", "code": 4401}
+
+create_tokens = database_sync_to_async(start_session)
 
 
 @pytest.fixture
@@ -23,7 +26,7 @@ async def socket():
 
 
 async def authenticate_socket(socket, user):
-    await socket.send_json_to({"accessToken": str(AccessToken.for_user(user))})
+    await socket.send_json_to({"accessToken": (await create_tokens(user=user)).access_token})
     return await socket.receive_json_from(TIMEOUT_SECONDS)
 
 
@@ -84,13 +87,13 @@ async def test_invalid_first_message_closes_the_socket(socket, message):
 
 
 async def test_refresh_token_closes_the_socket(socket, user):
-    await socket.send_json_to({"accessToken": str(RefreshToken.for_user(user))})
+    await socket.send_json_to({"accessToken": (await create_tokens(user=user)).refresh_token})
 
     assert await socket.receive_output(TIMEOUT_SECONDS) == UNAUTHORIZED_CLOSE
 
 
 async def test_token_of_a_deleted_user_closes_the_socket(socket, user):
-    token = AccessToken.for_user(user)
+    token = AccessToken((await create_tokens(user=user)).access_token)
     await database_sync_to_async(user.delete)()
 
     await socket.send_json_to({"accessToken": str(token)})
@@ -99,7 +102,7 @@ async def test_token_of_a_deleted_user_closes_the_socket(socket, user):
 
 
 async def test_socket_closes_when_its_token_expires(socket, user, time_machine):
-    token = AccessToken.for_user(user)
+    token = AccessToken((await create_tokens(user=user)).access_token)
     time_machine.move_to(token["exp"] - 0.05, tick=False)
 
     await socket.send_json_to({"accessToken": str(token)})
