@@ -1,6 +1,6 @@
 import { splitIntoChunks } from '@/domain/arrays';
 
-import type { Database } from './types';
+import type { Database, SqlValue } from './types';
 
 const ROWS_PER_STATEMENT = 2000;
 
@@ -33,16 +33,23 @@ export async function runWithJsonChunks(
  */
 export function defineTable<Row>(tableName: string, fieldTypes: FieldTypes<Row>): Table<Row> {
   const fields = Object.keys(fieldTypes) as (keyof Row & string)[];
-  const jsonProperties = fields.map((field) => {
-    const column = getColumnName(field);
-    return `'${field}', ${fieldTypes[field] === 'boolean' ? `json(iif(${column}, 'true', 'false'))` : column}`;
-  });
+  const columns = fields.map(getColumnName).join(', ');
+  const booleanFlags = fields.map((field) => fieldTypes[field] === 'boolean');
   const selectPageSql = `
-    SELECT json_group_array(json_object(${jsonProperties.join(', ')})) AS json, max(row_id) AS lastRowId
+    SELECT json_group_array(json_array(${columns})) AS json, max(row_id) AS lastRowId
     FROM (SELECT rowid AS row_id, * FROM ${tableName} WHERE rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_STATEMENT})`;
   const upsertSql = `
-    INSERT OR REPLACE INTO ${tableName} (${fields.map(getColumnName).join(', ')})
+    INSERT OR REPLACE INTO ${tableName} (${columns})
     SELECT ${fields.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`;
+
+  function decodeRow(tuple: SqlValue[]): Row {
+    // A copy of one template gives all rows the same compact object layout.
+    const row: Record<string, unknown> = { ...fieldTypes };
+    fields.forEach((field, index) => {
+      row[field] = booleanFlags[index] ? tuple[index] === 1 : tuple[index];
+    });
+    return row as Row;
+  }
 
   return {
     async readAll(database) {
@@ -52,7 +59,7 @@ export function defineTable<Row>(tableName: string, fieldTypes: FieldTypes<Row>)
           afterRowId,
         ]);
         if (!page?.lastRowId) return rows;
-        rows.push(...(JSON.parse(page.json) as Row[]));
+        rows.push(...(JSON.parse(page.json) as SqlValue[][]).map(decodeRow));
         afterRowId = page.lastRowId;
       }
     },

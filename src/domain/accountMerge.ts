@@ -40,7 +40,6 @@ export function buildUploadChanges({ lists, tasks }: Rows): Change[] {
     creates.push({ entity: 'list', entityId, op: 'upsert', payload: { title, color, createdAt, updatedAt } });
     if (deleted) deletes.push({ entity: 'list', entityId, op: 'delete', payload: { updatedAt } });
   }
-  // eslint-disable-next-line @typescript-eslint/no-unused-vars -- The server sets deletedAt.
   for (const { id: entityId, deleted, deletedAt, ...payload } of tasks) {
     creates.push({ entity: 'task', entityId, op: 'upsert', payload });
     if (deleted)

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 
 import type { Task, Timestamp } from './types';
@@ -6,7 +7,6 @@ export const MIN_DEADLINE_YEAR = 2000;
 export const MAX_DEADLINE_YEAR = 2100;
 
 const ALL_DAY_REMINDER_HOUR = 9;
-const MS_PER_MINUTE = 60_000;
 
 export type DeadlineError = 'deadline_out_of_range';
 export type DeadlineFields = Pick<Task, 'deadline' | 'allDay'>;
@@ -59,5 +59,5 @@ export function getReminderDate(task: DeadlineFields & Pick<Task, 'reminderOffse
   if (!hasDeadline(task) || task.reminderOffsetMin === null) return null;
   const date = getDeadlineDate(task);
   if (task.allDay) date.setHours(ALL_DAY_REMINDER_HOUR);
-  return new Date(date.getTime() - task.reminderOffsetMin * MS_PER_MINUTE);
+  return new Date(date.getTime() - task.reminderOffsetMin * millisecondsInMinute);
 }

@@ -1,3 +1,4 @@
+import { compareSortKeys } from './tree/rank';
 import type { TaskTree, TreeNode } from './tree/types';
 
 export const MAX_SEARCH_RESULTS = 200;
@@ -62,7 +63,17 @@ export function normalizeSearchText(text: string): string {
     .normalize('NFC');
 }
 
-/** Finds undeleted lists and tasks: title matches before notes matches, open before done, then in tree order. */
+/** Sorts upper levels first, and siblings in their display order. */
+function sortByPosition(tree: TaskTree, results: SearchResult[]): SearchResult[] {
+  return results.sort(({ node: first }, { node: second }) => {
+    const depthDifference = tree.getDepth(first.id) - tree.getDepth(second.id);
+    if (depthDifference !== 0 || first.kind === 'list' || second.kind === 'list') return depthDifference;
+    if (first.parentNodeId !== second.parentNodeId) return first.parentNodeId < second.parentNodeId ? -1 : 1;
+    return compareSortKeys(first.task, second.task);
+  });
+}
+
+/** Finds undeleted lists and tasks: title matches before notes matches, and open before done. */
 export function searchTree(tree: TaskTree, query: string): SearchOutcome {
   const term = normalizeSearchText(query).trim();
   if (term === '') return { results: [], isCapped: false };
@@ -71,19 +82,14 @@ export function searchTree(tree: TaskTree, query: string): SearchOutcome {
     title: { open: [], done: [] },
     notes: { open: [], done: [] },
   };
-  function addResult(node: TreeNode, matchedField: SearchResult['matchedField']): void {
+  tree.visitMatches(term, (node, matchedField) => {
     const group = groups[matchedField][node.kind === 'task' && node.task.done ? 'done' : 'open'];
-    if (group.length <= MAX_SEARCH_RESULTS) group.push({ node, matchedField });
-  }
-
-  const bestResults = groups.title.open;
-  tree.visitSearchEntries((entry) => {
-    if (entry.searchTitle.includes(term)) addResult(entry.node, 'title');
-    else if (entry.searchNotes?.includes(term)) addResult(entry.node, 'notes');
-    return bestResults.length <= MAX_SEARCH_RESULTS;
+    if (group.length <= MAX_SEARCH_RESULTS && !tree.isDeleted(node.id)) group.push({ node, matchedField });
+    return groups.title.open.length <= MAX_SEARCH_RESULTS;
   });
 
-  const results = [...bestResults, ...groups.title.done, ...groups.notes.open, ...groups.notes.done];
+  const rankedGroups = [groups.title.open, groups.title.done, groups.notes.open, groups.notes.done];
+  const results = rankedGroups.flatMap((group) => sortByPosition(tree, group));
   return { results: results.slice(0, MAX_SEARCH_RESULTS), isCapped: results.length > MAX_SEARCH_RESULTS };
 }
 

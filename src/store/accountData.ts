@@ -13,7 +13,7 @@ import {
   type SettingsStore,
 } from './settingsStore';
 import type { StoreDependencies } from './storeDependencies';
-import type { TaskStore } from './taskStore';
+import type { TaskState, TaskStore } from './taskStore';
 
 // These functions change the stores and enqueue their writes synchronously, so no edit can come between two steps.
 
@@ -26,14 +26,12 @@ export interface AccountDataDependencies extends StoreDependencies {
 
 function replaceTaskState(
   { taskStore, changeQueue }: AccountDataDependencies,
-  accountId: string | null,
-  rows?: Rows,
+  state: Pick<TaskState, 'tree' | 'mergedIds' | 'accountId'>,
 ): void {
   taskStore.setState(({ revision }) => ({
-    tree: createTaskTree(rows),
+    ...state,
     revision: revision + 1,
     memberships: new Map(),
-    accountId,
     unsentCount: changeQueue.getCount(),
   }));
 }
@@ -87,7 +85,7 @@ export function startAccountMerge(
 
   // Step 3: store the account id.
   writer.enqueue({ transaction: (database) => writeAccountId(database, accountId) });
-  replaceTaskState(dependencies, accountId, rows);
+  replaceTaskState(dependencies, { tree: createTaskTree(rows), mergedIds: newIdsByOldId, accountId });
 }
 
 /** Keeps preferences such as theme and language on the device, but they no longer win over an account's. */
@@ -98,5 +96,5 @@ export function startAccountClear(dependencies: AccountDataDependencies): void {
   writer.enqueue({ transaction: deleteAccountRows });
   writer.enqueue({ removedKeys: changeQueue.clear() });
   storeSettings({ listOrder: [], updatedAt: OLDEST_TIMESTAMP });
-  replaceTaskState(dependencies, null);
+  replaceTaskState(dependencies, { tree: createTaskTree(), mergedIds: new Map(), accountId: null });
 }

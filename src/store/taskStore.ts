@@ -29,6 +29,8 @@ export interface TaskState {
   tree: MutableTaskTree;
   /** Increases whenever `tree` changes. */
   revision: number;
+  /** New ids by old id, if `tree` comes from a sign-in merge; otherwise empty. */
+  mergedIds: ReadonlyMap<string, string>;
   memberships: MembershipsByListId;
   /** The account that owns the data, also while it is signed out; null for a local profile. */
   accountId: string | null;
@@ -81,6 +83,7 @@ export function createTaskStore({
     return {
       tree: createTaskTree(),
       revision: 0,
+      mergedIds: new Map(),
       memberships: new Map(),
       accountId: null,
       unsentCount: 0,
@@ -107,12 +110,13 @@ export function createTaskStore({
 
       commitEdit(edit) {
         const changes = runEdit(edit);
-        const undoEdit = createUndoEdit(get().tree, changes);
+        const { tree } = get();
+        const undoEdit = createUndoEdit(tree, changes);
         get().commitChanges(changes);
         return {
           changes,
           undo() {
-            const undoChanges = runEdit(undoEdit);
+            const undoChanges = get().tree === tree ? runEdit(undoEdit) : [];
             get().commitChanges(undoChanges);
             return undoChanges;
           },

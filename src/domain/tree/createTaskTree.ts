@@ -3,7 +3,7 @@ import type { Rows } from '@/domain/changes';
 import type { Task, TaskList } from '@/domain/types';
 
 import { createDeadlineIndex } from './deadlineIndex';
-import { type Entry, type EntryLocation, visitEntries } from './entry';
+import { type Entry, type EntryLocation, getDescendantTasks } from './entry';
 import { createEntryGraph } from './entryGraph';
 import { findNextOpenTasks } from './nextOpenTasks';
 import type { MutableTaskTree, RowUpdate, TreeNode } from './types';
@@ -94,7 +94,15 @@ export function createTaskTree(initialRows: Rows = { lists: [], tasks: [] }): Mu
     getOpenTasksByDeadline: deadlineIndex.getOpenTasksByDeadline,
     getNextReminders: deadlineIndex.getNextReminders,
     getNextOpenTasks: (count, listId) => findNextOpenTasks(getEntries(listId ? [listId] : listIds), count),
-    visitSearchEntries: (visit) => visitEntries(getEntries(listIds), { includeDeleted: false }, visit),
+
+    visitMatches(term, visit) {
+      for (const entries of [graph.lists, graph.tasks]) {
+        for (const entry of entries.values()) {
+          if (!entry.searchText.includes(term)) continue;
+          if (!visit(entry.node, entry.searchTitle.includes(term) ? 'title' : 'notes')) return;
+        }
+      }
+    },
 
     getAncestors(id) {
       const ancestors: TreeNode[] = [];
@@ -103,9 +111,8 @@ export function createTaskTree(initialRows: Rows = { lists: [], tasks: [] }): Mu
     },
 
     getDescendantIds(id, options = { includeDeleted: false }) {
-      const ids: string[] = [];
-      visitEntries(getEntry(id)?.children ?? [], options, (entry) => ids.push(entry.row.id));
-      return ids;
+      const entry = getEntry(id);
+      return entry ? getDescendantTasks(entry, options).map((task) => task.id) : [];
     },
 
     getDeletedRoots() {
@@ -116,10 +123,9 @@ export function createTaskTree(initialRows: Rows = { lists: [], tasks: [] }): Mu
     },
 
     getAllRows() {
-      const tasks: Task[] = [];
-      for (const list of graph.lists.values()) {
-        visitEntries(list.children, { includeDeleted: true }, (entry) => tasks.push(entry.row));
-      }
+      const tasks = [...graph.lists.values()].flatMap((list) =>
+        getDescendantTasks(list, { includeDeleted: true }),
+      );
       return { lists: getLists(), tasks };
     },
   };

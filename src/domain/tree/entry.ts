@@ -17,12 +17,19 @@ interface BaseEntry<Kind, Row, Node> {
   node: Node;
   /** Null for a list, and for a task whose list is missing. */
   parent: Entry | null;
+  /** The task that `row.parentId` names. Unlike `parent`, these links can form a cycle. */
+  namedParent: TaskEntry | null;
+  /** The last cycle check that passed this entry. */
+  traversalId: number;
   /** In display order, deleted children included. */
   children: TaskEntry[];
+  /** The title after `normalizeSearchText`. */
   searchTitle: string;
-  searchNotes: string | null;
+  /** `searchTitle`, then a line break and the normalized notes if there are any. */
+  searchText: string;
   /** See `getRank`. */
   rank: number;
+  isAllDay: boolean;
   /** The lowest rank among the subtree's all-day tasks. */
   minAllDayRank: number;
   /** The lowest rank among the subtree's timed and undated tasks. */
@@ -87,10 +94,13 @@ function createEntry<Kind, Row, Node>(kind: Kind, row: Row, node: Node): BaseEnt
     row,
     node,
     parent: null,
+    namedParent: null,
+    traversalId: 0,
     children: [],
     searchTitle: '',
-    searchNotes: null,
+    searchText: '',
     rank: Infinity,
+    isAllDay: false,
     minAllDayRank: Infinity,
     minTimedRank: Infinity,
     hasStaleChildren: false,
@@ -99,10 +109,16 @@ function createEntry<Kind, Row, Node>(kind: Kind, row: Row, node: Node): BaseEnt
   };
 }
 
+function setSearchText(entry: Entry, title: string, notes: string | null): void {
+  entry.searchTitle = normalizeSearchText(title);
+  // Unlike `+`, join returns a flat string, so the first search need not copy it.
+  entry.searchText = notes ? [entry.searchTitle, normalizeSearchText(notes)].join('\n') : entry.searchTitle;
+}
+
 /** Stores `list` in `existing` or in a new entry. The caller refreshes the node. */
 export function upsertListEntry(existing: ListEntry | undefined, list: TaskList): ListEntry {
   const entry: ListEntry = existing ?? createEntry('list', list, createListNode(list, NO_IDS, EMPTY_TOTALS));
-  entry.searchTitle = normalizeSearchText(list.title);
+  setSearchText(entry, list.title, null);
   entry.row = list;
   return entry;
 }
@@ -116,24 +132,23 @@ export function upsertTaskEntry(existing: TaskEntry | undefined, task: Task): Ta
       task,
       createTaskNode(task, task.parentId ?? task.listId, NO_IDS, getLeafTotals(task)),
     );
-  if (existing?.row.title !== task.title) entry.searchTitle = normalizeSearchText(task.title);
-  if (existing?.row.notes !== task.notes) entry.searchNotes = task.notes && normalizeSearchText(task.notes);
+  if (existing?.row.title !== task.title || existing.row.notes !== task.notes) {
+    setSearchText(entry, task.title, task.notes);
+  }
   entry.rank = getRank(task);
+  entry.isAllDay = task.allDay && task.deadline !== null;
   entry.row = task;
   return entry;
 }
 
-/** Calls `visit` for `roots` and their descendants in display order, until it returns false. */
-export function visitEntries<Root extends Entry>(
-  roots: readonly Root[],
-  { includeDeleted }: { includeDeleted: boolean },
-  visit: (entry: Root | TaskEntry) => unknown,
-): void {
-  const stack: (Root | TaskEntry | undefined)[] = [...roots].reverse();
+/** Returns the tasks below `root` in display order, each parent before its children. */
+export function getDescendantTasks(root: Entry, { includeDeleted }: { includeDeleted: boolean }): Task[] {
+  const tasks: Task[] = [];
+  const stack = [...root.children].reverse();
   for (let entry = stack.pop(); entry; entry = stack.pop()) {
     if (entry.row.deleted && !includeDeleted) continue;
-    if (visit(entry) === false) return;
-    const { children } = entry;
-    for (let index = children.length - 1; index >= 0; index--) stack.push(children[index]);
+    tasks.push(entry.row);
+    for (const child of [...entry.children].reverse()) stack.push(child);
   }
+  return tasks;
 }

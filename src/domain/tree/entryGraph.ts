@@ -21,24 +21,6 @@ interface EntryGraph {
   getLocation(entry: Entry): EntryLocation;
 }
 
-/** Returns the tasks on the `parentId` cycles that can be reached from `starts`. */
-function findCycleMembers(
-  starts: Iterable<TaskEntry>,
-  tasks: ReadonlyMap<string, TaskEntry>,
-): Set<TaskEntry> {
-  const getParent = ({ row }: TaskEntry): TaskEntry | undefined =>
-    row.parentId === null ? undefined : tasks.get(row.parentId);
-  const members = new Set<TaskEntry>();
-  const reachedFrom = new Map<TaskEntry, TaskEntry>();
-  for (const start of starts) {
-    let entry: TaskEntry | undefined = start;
-    for (; entry && !reachedFrom.has(entry); entry = getParent(entry)) reachedFrom.set(entry, start);
-    if (!entry || reachedFrom.get(entry) !== start) continue;
-    for (; entry && !members.has(entry); entry = getParent(entry)) members.add(entry);
-  }
-  return members;
-}
-
 export function createEntryGraph(): EntryGraph {
   const lists = new Map<string, ListEntry>();
   const tasks = new Map<string, TaskEntry>();
@@ -48,6 +30,7 @@ export function createEntryGraph(): EntryGraph {
   // Filled on demand and cleared by a move, delete or restore, which therefore never visit the subtree.
   const locations = new Map<Entry, EntryLocation>();
   let changedEntries: Entry[] = [];
+  let lastTraversalId = 0;
 
   function markChildrenStale(parent: Entry | null): void {
     if (!parent || parent.hasStaleChildren) return;
@@ -70,17 +53,36 @@ export function createEntryGraph(): EntryGraph {
     changedEntries.push(entry);
   }
 
-  function linkUnresolvedTasks(): void {
-    const cycleMembers = findCycleMembers(unresolvedTasks, tasks);
-    for (const entry of unresolvedTasks) {
-      const { listId, parentId } = entry.row;
-      const parent = parentId === null ? lists.get(listId) : tasks.get(parentId);
-      if (parent && !cycleMembers.has(entry)) {
-        setParent(entry, parent);
-        unresolvedTasks.delete(entry);
-      } else {
-        setParent(entry, lists.get(listId) ?? null);
+  /** Returns the tasks on the cycles that can be reached from `starts`, visiting each ancestor once. */
+  function findCycleMembers(starts: readonly TaskEntry[]): Set<TaskEntry> {
+    const members = new Set<TaskEntry>();
+    const firstTraversalId = lastTraversalId + 1;
+    for (const start of starts) {
+      lastTraversalId += 1;
+      let entry: TaskEntry | null = start;
+      for (; entry && entry.traversalId < firstTraversalId; entry = entry.namedParent) {
+        entry.traversalId = lastTraversalId;
       }
+      if (entry?.traversalId !== lastTraversalId) continue;
+      for (; entry && !members.has(entry); entry = entry.namedParent) members.add(entry);
+    }
+    return members;
+  }
+
+  function linkUnresolvedTasks(): void {
+    const entries = [...unresolvedTasks];
+    unresolvedTasks.clear();
+    for (const entry of entries) {
+      const { parentId } = entry.row;
+      entry.namedParent = parentId === null ? null : (tasks.get(parentId) ?? null);
+    }
+
+    const cycleMembers = findCycleMembers(entries);
+    for (const entry of entries) {
+      const parentTask = cycleMembers.has(entry) ? null : entry.namedParent;
+      const parent = parentTask ?? lists.get(entry.row.listId) ?? null;
+      setParent(entry, parent);
+      if (!parent || (entry.row.parentId !== null && !parentTask)) unresolvedTasks.add(entry);
     }
   }
 

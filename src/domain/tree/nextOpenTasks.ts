@@ -38,7 +38,7 @@ function findBestTasks(roots: readonly Entry[], count: number, allDay: boolean):
     }
     const entry = best.subtree;
     addSubtrees(entry.children);
-    if (entry.kind === 'task' && (entry.row.allDay && entry.row.deadline !== null) === allDay) {
+    if (entry.kind === 'task' && entry.isAllDay === allDay) {
       addCandidate({ rank: entry.rank, task: entry.row });
     }
   }

@@ -4,7 +4,10 @@ import { createListNode, createTaskNode, EMPTY_TOTALS, type Entry, getLeafTotals
 import { compareSortKeys } from './rank';
 import type { NodeTotals } from './types';
 
-function computeTotals(entry: Entry): NodeTotals {
+/** Updates the minimum ranks of `entry` and returns its totals, in one pass over its children. */
+function rollUpChildren(entry: Entry): NodeTotals {
+  entry.minAllDayRank = entry.isAllDay ? entry.rank : Infinity;
+  entry.minTimedRank = entry.isAllDay ? Infinity : entry.rank;
   let childCount = 0;
   let progressSum = 0;
   let doneChildCount = 0;
@@ -12,8 +15,10 @@ function computeTotals(entry: Entry): NodeTotals {
   let openDescendantCount = 0;
   let leafCount = 0;
   let doneLeafCount = 0;
-  for (const { row, node } of entry.children) {
+  for (const { row, node, minAllDayRank, minTimedRank } of entry.children) {
     if (row.deleted) continue;
+    if (minAllDayRank < entry.minAllDayRank) entry.minAllDayRank = minAllDayRank;
+    if (minTimedRank < entry.minTimedRank) entry.minTimedRank = minTimedRank;
     childCount += 1;
     progressSum += node.progress;
     if (row.done || node.doneLeafCount === node.leafCount) doneChildCount += 1;
@@ -38,19 +43,6 @@ function areTotalsEqual(first: NodeTotals, second: NodeTotals): boolean {
   );
 }
 
-function refreshMinRanks(entry: Entry): void {
-  const isAllDay = entry.kind === 'task' && entry.row.allDay && entry.row.deadline !== null;
-  let minAllDayRank = isAllDay ? entry.rank : Infinity;
-  let minTimedRank = isAllDay ? Infinity : entry.rank;
-  for (const child of entry.children) {
-    if (child.row.deleted) continue;
-    if (child.minAllDayRank < minAllDayRank) minAllDayRank = child.minAllDayRank;
-    if (child.minTimedRank < minTimedRank) minTimedRank = child.minTimedRank;
-  }
-  entry.minAllDayRank = minAllDayRank;
-  entry.minTimedRank = minTimedRank;
-}
-
 /** Drops the children that left `entry`, sorts the rest, and returns the ids of the undeleted ones. */
 function refreshChildren(entry: Entry): readonly string[] {
   entry.children = entry.children
@@ -63,8 +55,7 @@ function refreshChildren(entry: Entry): readonly string[] {
 
 function refreshNode(entry: Entry): void {
   const childIds = entry.hasStaleChildren ? refreshChildren(entry) : entry.node.childIds;
-  const totals = computeTotals(entry);
-  refreshMinRanks(entry);
+  const totals = rollUpChildren(entry);
 
   const hasSameSubtree = childIds === entry.node.childIds && areTotalsEqual(totals, entry.node);
   if (entry.kind === 'list') {

@@ -43,13 +43,6 @@ export interface TaskReminder {
   fireAt: Date;
 }
 
-/** A node with its title and notes after `normalizeSearchText`. */
-export interface SearchEntry {
-  readonly node: TreeNode;
-  readonly searchTitle: string;
-  readonly searchNotes: string | null;
-}
-
 /**
  * An index of all lists and tasks. The index is mutable and its nodes are not: a node keeps its reference until
  * it changes. Methods that return an array build a new one on each call, except `getListIds`.
@@ -81,8 +74,8 @@ export interface TaskTree extends RowSource {
   getNextReminders(count: number, now: Date): TaskReminder[];
   /** The first `count` open tasks of one list or all: by deadline, undated last, then by priority. */
   getNextOpenTasks(count: number, listId?: string): Task[];
-  /** Calls `visit` for each undeleted node in display order, until it returns false. */
-  visitSearchEntries(visit: (entry: SearchEntry) => boolean): void;
+  /** Calls `visit` for each node, deleted or not, whose normalized text contains `term`, until it returns false. */
+  visitMatches(term: string, visit: (node: TreeNode, matchedField: 'title' | 'notes') => boolean): void;
 }
 
 /** Rows to add or replace, and rows to remove. A later row replaces an earlier one with the same id. */
