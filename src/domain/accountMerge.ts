@@ -32,18 +32,15 @@ export function reassignIds(tree: TaskTree, createId: () => string): ReassignedR
   return { rows: { lists, tasks }, newIdsByOldId };
 }
 
-/** Returns the changes that recreate `rows` on the server, each with its row's own `updatedAt`. */
+/** Returns a create for each row, with the row's own `updatedAt`. */
 export function buildUploadChanges({ lists, tasks }: Rows): Change[] {
-  const creates: Change[] = [];
-  const deletes: Change[] = [];
-  for (const { id: entityId, title, color, createdAt, updatedAt, deleted } of lists) {
-    creates.push({ entity: 'list', entityId, op: 'upsert', payload: { title, color, createdAt, updatedAt } });
-    if (deleted) deletes.push({ entity: 'list', entityId, op: 'delete', payload: { updatedAt } });
-  }
-  for (const { id: entityId, deleted, deletedAt, ...payload } of tasks) {
-    creates.push({ entity: 'task', entityId, op: 'upsert', payload });
-    if (deleted)
-      deletes.push({ entity: 'task', entityId, op: 'delete', payload: { updatedAt: payload.updatedAt } });
-  }
-  return [...creates, ...deletes];
+  return [
+    ...lists.map(({ id, ownerId, shared, ...payload }): Change => ({
+      entity: 'list',
+      entityId: id,
+      op: 'upsert',
+      payload,
+    })),
+    ...tasks.map(({ id, ...payload }): Change => ({ entity: 'task', entityId: id, op: 'upsert', payload })),
+  ];
 }

@@ -1,14 +1,14 @@
 import type { Settings } from './settings';
 import type { Task, TaskList, Timestamp } from './types';
 
-export type ListFields = Pick<TaskList, 'title' | 'color' | 'createdAt' | 'deleted'>;
-export type TaskFields = Omit<Task, 'id' | 'updatedAt' | 'deletedAt'>;
+export type ListFields = Omit<TaskList, 'id' | 'updatedAt' | 'ownerId' | 'shared'>;
+export type TaskFields = Omit<Task, 'id' | 'updatedAt'>;
 
 interface EntityChange<Entity, Fields> {
   entity: Entity;
   entityId: string;
   op: 'upsert' | 'delete';
-  /** Only the changed fields. A create has all fields but `deleted`, and a delete has none. */
+  /** Only the changed fields. A create has all fields, and a delete has none. */
   payload: Partial<Fields> & { updatedAt: Timestamp };
 }
 
@@ -66,8 +66,8 @@ function createListRow({ entityId, payload }: ListChange): TaskList | undefined 
     shared: false,
     createdAt,
     updatedAt,
-    deleted: false,
-    deletedAt: null,
+    deleted: payload.deleted ?? false,
+    deletedAt: payload.deletedAt ?? null,
   };
 }
 
@@ -92,8 +92,8 @@ function createTaskRow({ entityId, payload }: TaskChange): Task | undefined {
     priority: payload.priority ?? 'none',
     color: payload.color ?? null,
     updatedAt: payload.updatedAt,
-    deleted: false,
-    deletedAt: null,
+    deleted: payload.deleted ?? false,
+    deletedAt: payload.deletedAt ?? null,
   };
 }
 

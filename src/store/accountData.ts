@@ -2,7 +2,7 @@ import { deleteAccountRows, remapCalendarEventRows, writeRows } from '@/db/rowRe
 import { writeAccountId } from '@/db/syncStateRepository';
 import { buildUploadChanges, reassignIds } from '@/domain/accountMerge';
 import { splitIntoChunks } from '@/domain/arrays';
-import { pickChangedFields, type Rows, type SettingsChange } from '@/domain/changes';
+import { pickChangedFields, type SettingsChange } from '@/domain/changes';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { createTaskTree } from '@/domain/tree/createTaskTree';
 

@@ -78,7 +78,7 @@ export function createEntryGraph(): EntryGraph {
     }
 
     const cycleMembers = findCycleMembers(entries);
-    for (const entry of entries) {
+    for (const entry of [...entries, ...cycleMembers]) {
       const parentTask = cycleMembers.has(entry) ? null : entry.namedParent;
       const parent = parentTask ?? lists.get(entry.row.listId) ?? null;
       setParent(entry, parent);
@@ -103,10 +103,11 @@ export function createEntryGraph(): EntryGraph {
       const previous = existing?.row;
       const entry = upsertTaskEntry(existing, task);
       if (!existing) tasks.set(task.id, entry);
-      if (previous?.parentId !== task.parentId || previous.listId !== task.listId) unresolvedTasks.add(entry);
-      if (previous?.deleted !== task.deleted) invalidateLocations(entry);
-      if (previous?.deleted !== task.deleted || previous.sortKey !== task.sortKey)
-        markChildrenStale(entry.parent);
+      const hasMoved = previous?.parentId !== task.parentId || previous.listId !== task.listId;
+      const hasDeletionChanged = previous?.deleted !== task.deleted;
+      if (hasMoved) unresolvedTasks.add(entry);
+      if (hasMoved || hasDeletionChanged) invalidateLocations(entry);
+      if (hasDeletionChanged || previous?.sortKey !== task.sortKey) markChildrenStale(entry.parent);
       changedEntries.push(entry);
     },
 
