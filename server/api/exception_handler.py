@@ -16,6 +16,7 @@ from api.errors import ApiError, PayloadTooLargeError, ServiceUnavailableError
 
 logger = logging.getLogger(__name__)
 
+MAX_DETAIL_LENGTH = 1000
 FRAMEWORK_ERROR_CODES: dict[int, str] = {
     status.HTTP_400_BAD_REQUEST: "invalid",
     status.HTTP_401_UNAUTHORIZED: "invalid_token",
@@ -44,7 +45,9 @@ def handle_exception(error: Exception, context: dict[str, Any]) -> Response | No
 
 def format_error_detail(detail: object) -> str:
     """Flattens a serializer's nested errors to one string that names each field."""
-    return " ".join(_iterate_messages(detail, path=()))
+    text = " ".join(_iterate_messages(detail, path=()))
+    # A message can quote the input, which may be huge or hold a surrogate that UTF-8 cannot encode.
+    return text[:MAX_DETAIL_LENGTH].encode(errors="replace").decode()
 
 
 def _get_code(error: exceptions.APIException) -> str:

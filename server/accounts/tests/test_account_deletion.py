@@ -1,3 +1,4 @@
+from functools import partial
 from smtplib import SMTPServerDisconnected
 from unittest.mock import patch
 
@@ -8,6 +9,9 @@ from kombu.exceptions import OperationalError
 from accounts.models import User
 from accounts.tasks import send_deletion_confirmation
 from accounts.tests.factories import UserFactory
+from api.tests.concurrency import run_concurrently
+from billing.tests.helpers import post_receipt
+from sync.tests.changes import build_list_create
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -47,3 +51,16 @@ def test_confirmation_is_retried_after_smtp_error(api_client):
         api_client.delete("/account")
 
     assert send.call_count == 2
+
+
+def test_requests_concurrent_with_deletion_cause_no_server_error(create_client, user, app_store):
+    responses = run_concurrently(
+        partial(create_client(user).delete, "/account"),
+        partial(create_client(user).delete, "/account"),
+        partial(create_client(user).post, "/sync/push", [build_list_create()]),
+        partial(create_client(user).get, "/sync/pull"),
+        partial(post_receipt, create_client(user), app_store.set_subscription()),
+    )
+
+    assert {response.status_code for response in responses} <= {200, 204, 401}
+    assert not User.objects.exists()

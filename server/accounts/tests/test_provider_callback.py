@@ -1,8 +1,6 @@
 from urllib.parse import parse_qsl, urlencode
 
-from api.tests.client import SchemaValidatingClient
-
-FORM_CONTENT_TYPE = "application/x-www-form-urlencoded"
+from api.tests.client import FORM_CONTENT_TYPE, SchemaValidatingClient
 
 
 def post_callback(client, form):

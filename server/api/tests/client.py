@@ -5,6 +5,8 @@ import jsonschema
 from drf_spectacular.generators import SchemaGenerator
 from rest_framework.test import APIClient
 
+FORM_CONTENT_TYPE = "application/x-www-form-urlencoded"
+
 
 @functools.cache
 def get_openapi_schema():

@@ -110,7 +110,9 @@ def test_unknown_token_is_rejected(api_client):
 @pytest.mark.usefixtures("google_play")
 @pytest.mark.parametrize("receipt", ["..", "../../products", "token?alt=json", "token#copy"])
 def test_token_with_url_syntax_is_rejected_without_request(api_client, http_mock, receipt):
-    assert get_error(post_receipt(api_client, receipt)) == (400, "invalid_receipt")
+    response = post_receipt(api_client, receipt, store="google_play")
+
+    assert get_error(response) == (400, "invalid_receipt")
     assert len(http_mock.calls) == 0
 
 
