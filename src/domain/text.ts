@@ -5,13 +5,18 @@ export const MAX_NOTES_LENGTH = 5000;
 export type TitleError = 'title_blank' | 'title_too_long';
 export type NotesError = 'notes_too_long';
 
-// Control characters other than tab and line breaks, and lone surrogates (the u flag skips valid pairs).
-const INVALID_CHARACTERS = /[\0-\x08\x0E-\x1F\x7F-\x9F\uD800-\uDFFF]/gu;
+// Captures a valid surrogate pair, or matches a lone surrogate or a control character other than tab and line breaks.
+const PAIR_OR_INVALID_CHARACTER =
+  /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0-\x08\x0E-\x1F\x7F-\x9F\uD800-\uDFFF]/g;
 const LINE_BREAKS_AND_TABS = /[\t-\r\u2028\u2029]+/g;
 const VISIBLE_CHARACTER = /[^\s\u00AD\u200B-\u200F\u2060]/;
 
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
+}
+
+function removeInvalidCharacters(text: string): string {
+  return text.replace(PAIR_OR_INVALID_CHARACTER, '$1');
 }
 
 function exceedsLength(text: string, maxLength: number): boolean {
@@ -20,12 +25,12 @@ function exceedsLength(text: string, maxLength: number): boolean {
 
 /** Returns `text` as one trimmed line without invalid characters. */
 export function sanitizeTitle(text: string): string {
-  return text.replace(INVALID_CHARACTERS, '').replace(LINE_BREAKS_AND_TABS, ' ').trim();
+  return removeInvalidCharacters(text).replace(LINE_BREAKS_AND_TABS, ' ').trim();
 }
 
 /** Returns `text` trimmed and without invalid characters, or null if nothing is left. */
 export function sanitizeNotes(text: string | null): string | null {
-  return text?.replace(INVALID_CHARACTERS, '').trim() || null;
+  return removeInvalidCharacters(text ?? '').trim() || null;
 }
 
 /** Validates `text` as it would be stored, that is, after `sanitizeTitle`. */

@@ -1,6 +1,13 @@
 import { reuseIfEqual } from '@/domain/arrays';
 
-import { createListNode, createTaskNode, EMPTY_TOTALS, type Entry, getLeafTotals } from './entry';
+import {
+  createListNode,
+  createTaskNode,
+  EMPTY_TOTALS,
+  type Entry,
+  getLeafTotals,
+  type TaskEntry,
+} from './entry';
 import { compareSortKeys } from './rank';
 import type { NodeTotals } from './types';
 
@@ -15,7 +22,10 @@ function rollUpChildren(entry: Entry): NodeTotals {
   let openDescendantCount = 0;
   let leafCount = 0;
   let doneLeafCount = 0;
-  for (const { row, node, minAllDayRank, minTimedRank } of entry.children) {
+  const { children } = entry;
+  // This runs for each ancestor of an edit, and for...of would allocate an iterator each time.
+  for (let index = 0; index < children.length; index++) {
+    const { row, node, minAllDayRank, minTimedRank } = children[index] as TaskEntry;
     if (row.deleted) continue;
     if (minAllDayRank < entry.minAllDayRank) entry.minAllDayRank = minAllDayRank;
     if (minTimedRank < entry.minTimedRank) entry.minTimedRank = minTimedRank;
