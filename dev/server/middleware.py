@@ -1,8 +1,9 @@
 import threading
+from collections.abc import Callable
 
 from django.http import HttpRequest, HttpResponse
 
-from api.middleware import RequestHandler
+RequestHandler = Callable[[HttpRequest], HttpResponse]
 
 
 def serialize_requests(get_response: RequestHandler) -> RequestHandler:

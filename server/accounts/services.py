@@ -6,6 +6,7 @@ from accounts.providers.identity import get_id_token_verifier
 from accounts.sessions import SessionTokens, start_session
 from api.jobs import enqueue_on_commit
 from sharing.services import publish_display_name, remove_user_data
+from sync.models import UserSettings
 
 
 def sign_in(
@@ -57,11 +58,17 @@ def delete_account(*, user: User) -> None:
     """Deletes `user` with their lists, sessions and entitlements."""
     # Lock order: the sync locks, then the user's row. The latter blocks new rows that refer to it.
     remove_user_data(user=user)
-    if not User.objects.select_for_update().filter(id=user.id).exists():
-        return
+    user = User.objects.select_for_update().get(id=user.id)
+    locale = _get_preferred_locale(user)
     user.delete()
 
     if user.auth_provider == AuthProvider.APPLE:
         enqueue_on_commit(tasks.revoke_apple_credentials)
     if user.email:
-        enqueue_on_commit(tasks.send_deletion_confirmation, email=user.email, locale=user.locale)
+        enqueue_on_commit(tasks.send_deletion_confirmation, email=user.email, locale=locale)
+
+
+def _get_preferred_locale(user: User) -> str:
+    """Returns the language chosen in Settings, or else the device's locale at the last sign-in."""
+    language = UserSettings.objects.filter(user=user).values_list("language", flat=True).first()
+    return language or user.locale

@@ -1,15 +1,20 @@
-from collections.abc import Callable
+from collections.abc import Awaitable, Callable
+from typing import Any
 
-from django.http import HttpRequest, HttpResponse
-
-RequestHandler = Callable[[HttpRequest], HttpResponse]
+AsgiApplication = Callable[[Any, Any, Any], Awaitable[None]]
 
 
-def force_utf8(get_response: RequestHandler) -> RequestHandler:
-    """Ignores the Content-Type charset. Django accepts any codec there, even a non-text one."""
+def ignore_request_charset(application: AsgiApplication) -> AsgiApplication:
+    """Removes the Content-Type parameters, so that every request is decoded as UTF-8.
 
-    def handle_request(request: HttpRequest) -> HttpResponse:
-        request.encoding = "utf-8"
-        return get_response(request)
+    Django accepts any codec as `charset`, and a non-text one raises before its middleware runs.
+    """
+
+    async def handle_request(scope: dict[str, Any], receive: Any, send: Any) -> None:
+        headers = [
+            (name, value.partition(b";")[0] if name == b"content-type" else value)
+            for name, value in scope["headers"]
+        ]
+        await application({**scope, "headers": headers}, receive, send)
 
     return handle_request

@@ -4,10 +4,11 @@ import os
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 
+from api.middleware import ignore_request_charset
 from config.log_redaction import remove_query_strings
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.release")
-http_application = get_asgi_application()
+http_application = ignore_request_charset(get_asgi_application())
 logging.getLogger("uvicorn.access").addFilter(remove_query_strings)
 
 # Consumers import models, which requires the app registry that get_asgi_application loads.

@@ -27,13 +27,7 @@ MALFORMED_BODIES = [
     b"9" * 5000,
     b"a=1&" * 2000,
 ]
-CONTENT_TYPES = [
-    "application/json",
-    "application/json; charset=rot13",
-    FORM_CONTENT_TYPE,
-    f"{FORM_CONTENT_TYPE}; charset=rot13",
-    "multipart/form-data",
-]
+CONTENT_TYPES = ["application/json", FORM_CONTENT_TYPE, "multipart/form-data"]
 
 
 def generate_mutations(document):

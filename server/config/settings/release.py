@@ -16,7 +16,8 @@ env = environ.FileAwareEnv()
 
 
 def read_required(name: str) -> str:
-    value: str = env.str(name, default="").strip()
+    # env.str would treat a secret that starts with "$" as a reference to another variable.
+    value: str = env.ENVIRON.get(name, "").strip()
     if not value:
         raise ImproperlyConfigured(f"Set the {name} environment variable")
     return value

@@ -46,6 +46,10 @@ def test_blank_variable_counts_as_missing(environment):
         load_release_settings(environment | {"APPLE_TEAM_ID": " "})
 
 
+def test_secret_may_start_with_dollar_sign(environment):
+    assert load_release_settings(environment | {"SECRET_KEY": "$abc"})["SECRET_KEY"] == "$abc"
+
+
 def test_list_variable_allows_spaces_after_commas(environment):
     release_settings = load_release_settings(environment | {"GOOGLE_CLIENT_IDS": "web, ios"})
 
