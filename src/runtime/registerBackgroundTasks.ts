@@ -1,0 +1,3 @@
+import type { Services } from '@/services/types';
+
+export function registerBackgroundTasks(_services: Services): void {}

@@ -1,0 +1,5 @@
+export type AdSlot = object;
+
+export function createAdSlot(): AdSlot {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type Appearance = object;
+
+export function createAppearance(): Appearance {
+  return {};
+}

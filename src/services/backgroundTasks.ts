@@ -1,0 +1,5 @@
+export type BackgroundTasks = object;
+
+export function createBackgroundTasks(): BackgroundTasks {
+  return {};
+}

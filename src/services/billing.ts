@@ -1,0 +1,5 @@
+export type Billing = object;
+
+export function createBilling(): Billing {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type DatePicker = object;
+
+export function createDatePicker(): DatePicker {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type DeviceCalendar = object;
+
+export function createDeviceCalendar(): DeviceCalendar {
+  return {};
+}

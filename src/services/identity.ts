@@ -1,0 +1,7 @@
+import type { AppConfig } from './config';
+
+export type Identity = object;
+
+export function createIdentity(_config: AppConfig): Identity {
+  return {};
+}

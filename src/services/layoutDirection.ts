@@ -1,0 +1,7 @@
+export interface LayoutDirection {
+  isRtl: boolean;
+}
+
+export function createLayoutDirection(): LayoutDirection {
+  return { isRtl: false };
+}

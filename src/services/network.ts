@@ -1,0 +1,5 @@
+export type Network = object;
+
+export function createNetwork(): Network {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type Speech = object;
+
+export function createSpeech(): Speech {
+  return {};
+}

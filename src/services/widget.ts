@@ -1,0 +1,5 @@
+export type Widget = object;
+
+export function createWidget(): Widget {
+  return {};
+}
