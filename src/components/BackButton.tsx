@@ -1,0 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from './IconButton';
+
+export function BackButton({ color }: { color?: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton icon="chevron-back" label={t('common.back')} color={color} onPress={navigation.goBack} />
+  );
+}

@@ -1,0 +1,3 @@
+export function OfflinePill(): null {
+  return null;
+}

@@ -1,0 +1,10 @@
+import { useTranslation } from 'react-i18next';
+
+import { type Formatter, getFormatter } from '@/i18n/formatter';
+
+import { useServices } from './useRuntime';
+
+export function useFormatter(): Formatter {
+  const { i18n } = useTranslation();
+  return getFormatter(i18n.language, useServices().deviceLocale.getPreferences());
+}

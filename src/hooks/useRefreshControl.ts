@@ -1,0 +1,3 @@
+export function useRefreshControl(): undefined {
+  return undefined;
+}

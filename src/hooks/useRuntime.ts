@@ -1,0 +1,16 @@
+import { createContext } from 'react';
+
+import type { Runtime } from '@/runtime/createRuntime';
+import type { Services } from '@/services/types';
+
+import { useRequiredContext } from './useRequiredContext';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  return useRequiredContext(RuntimeContext, 'RuntimeContext');
+}
+
+export function useServices(): Services {
+  return useRuntime().services;
+}

@@ -1,0 +1,30 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { sortListIds } from '@/domain/listOrder';
+import type { TaskList } from '@/domain/types';
+import type { TaskState } from '@/store/taskStore';
+
+import { useRuntime } from './useRuntime';
+import { useSettingsStore } from './useSettingsStore';
+
+/** `selector` must return a stable reference; wrap one that builds an array in `useShallow`. */
+export function useTaskStore<Value>(selector: (state: TaskState) => Value): Value {
+  return useStore(useRuntime().taskStore, selector);
+}
+
+/** Returns the ids of the undeleted lists, in the user's order. */
+export function useListIds(): string[] {
+  const listOrder = useSettingsStore((state) => state.settings.listOrder);
+  return useTaskStore(useShallow(({ tree }) => sortListIds(tree.getListIds(), listOrder)));
+}
+
+/** Returns the list that contains the task `nodeId`, or the list `nodeId` itself. */
+export function useContainingList(nodeId: string): TaskList | undefined {
+  return useTaskStore(({ tree }) => tree.getList(tree.getListId(nodeId) ?? nodeId));
+}
+
+/** Returns the id that the row `nodeId` has now. Signing in gives every local row a new id. */
+export function useCurrentNodeId(nodeId: string): string {
+  return useTaskStore((state) => state.mergedIds.get(nodeId) ?? nodeId);
+}
