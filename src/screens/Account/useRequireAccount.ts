@@ -1,0 +1,3 @@
+export function useRequireAccount(): (message: string) => Promise<boolean> {
+  return () => Promise.resolve(false);
+}

@@ -1,0 +1,3 @@
+export function JoinListButton(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UpNextRow(): null {
+  return null;
+}

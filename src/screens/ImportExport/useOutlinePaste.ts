@@ -1,0 +1,3 @@
+export function useOutlinePaste(): (parentNodeId: string, text: string) => Promise<boolean> {
+  return () => Promise.resolve(false);
+}

@@ -1,0 +1,3 @@
+export function useJoinList(): (code?: string) => void {
+  return () => undefined;
+}

@@ -1,0 +1,3 @@
+export function LevelMenuButton(_props: { nodeId: string }): null {
+  return null;
+}

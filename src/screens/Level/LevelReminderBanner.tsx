@@ -1,0 +1,3 @@
+export function LevelReminderBanner(_props: { nodeId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VoiceEntryButton(_props: { nodeId: string; onConfirm: (title: string) => void }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function usePaywall(): (reason: { kind: 'voice' }) => Promise<boolean> {
+  return () => Promise.resolve(true);
+}

@@ -1,0 +1,3 @@
+export function CalendarSyncRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DefaultReminderRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SpeechLanguageRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SharedListScreen(_props: { route: { params: { listId: string } } }): null {
+  return null;
+}

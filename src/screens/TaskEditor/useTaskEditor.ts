@@ -1,0 +1,3 @@
+export function useTaskEditor(): (taskId: string) => void {
+  return () => undefined;
+}
