@@ -1,7 +1,7 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
 const i18next = require('eslint-plugin-i18next');
-const { defineConfig, globalIgnores } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
@@ -90,7 +90,9 @@ module.exports = defineConfig([
         'error',
         {
           mode: 'jsx-only',
-          'jsx-attributes': { include: ['.*[lL]abel', 'accessibilityHint', 'title', 'message', 'placeholder'] },
+          'jsx-attributes': {
+            include: ['.*[lL]abel', 'accessibilityHint', 'title', 'message', 'placeholder'],
+          },
         },
       ],
       'no-restricted-syntax': [
@@ -102,5 +104,6 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   prettierConfig,
 ]);

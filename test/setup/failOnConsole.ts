@@ -3,10 +3,12 @@ import { format } from 'node:util';
 // react-native-modal still calls the deprecated InteractionManager.
 const KNOWN_WARNING = /InteractionManager has been deprecated/;
 
+const MAX_MESSAGE_LENGTH = 1500;
+
 const messages = [];
 
 function recordMessage(...args) {
-  const message = format(...args);
+  const message = format(...args).slice(0, MAX_MESSAGE_LENGTH);
   if (!KNOWN_WARNING.test(message)) messages.push(message);
 }
 

@@ -1,0 +1,5 @@
+import type { Appearance } from '@/services/appearance';
+
+import type { FakeFactory } from './types';
+
+export const createFakeAppearance: FakeFactory<Appearance> = () => ({});

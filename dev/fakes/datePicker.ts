@@ -1,0 +1,5 @@
+import type { DatePicker } from '@/services/datePicker';
+
+import type { FakeFactory } from './types';
+
+export const createFakeDatePicker: FakeFactory<DatePicker> = () => ({});

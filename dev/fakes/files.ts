@@ -1,0 +1,5 @@
+import type { Files } from '@/services/files';
+
+import type { FakeFactory } from './types';
+
+export const createFakeFiles: FakeFactory<Files> = () => ({});

@@ -1,0 +1,12 @@
+import type { HapticEffect, Haptics } from '@/services/haptics';
+
+import type { FakeFactory } from './types';
+
+interface FakeHaptics extends Haptics {
+  playedEffects: HapticEffect[];
+}
+
+export const createFakeHaptics: FakeFactory<FakeHaptics> = () => {
+  const playedEffects: HapticEffect[] = [];
+  return { playedEffects, play: (effect) => void playedEffects.push(effect) };
+};

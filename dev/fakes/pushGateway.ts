@@ -1,0 +1,5 @@
+import type { PushGateway } from '@/services/pushGateway';
+
+import type { FakeFactory } from './types';
+
+export const createFakePushGateway: FakeFactory<PushGateway> = () => ({});

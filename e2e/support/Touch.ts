@@ -1,0 +1,60 @@
+const STEP_DISTANCE = 20;
+const LONG_PRESS_DURATION_MS = 600;
+
+/** One finger, driven through Chromium's input pipeline. */
+export class Touch {
+  constructor(page, session) {
+    this.page = page;
+    this.session = session;
+  }
+
+  async pressAt(point) {
+    this.point = point;
+    await this.session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point] });
+  }
+
+  async press(locator) {
+    // The trial waits until the element has stopped moving and nothing covers it.
+    await locator.hover({ trial: true });
+    const box = await locator.boundingBox();
+    await this.pressAt({ x: box.x + box.width / 2, y: box.y + box.height / 2 });
+  }
+
+  async longPress(locator) {
+    await this.press(locator);
+    // Holding still is the gesture itself.
+    await this.page.waitForTimeout(LONG_PRESS_DURATION_MS);
+  }
+
+  async moveBy(deltaX, deltaY = 0) {
+    const stepCount = Math.ceil(Math.hypot(deltaX, deltaY) / STEP_DISTANCE);
+    for (let step = 0; step < stepCount; step++) {
+      this.point = { x: this.point.x + deltaX / stepCount, y: this.point.y + deltaY / stepCount };
+      await this.session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [this.point] });
+    }
+  }
+
+  async release() {
+    await this.session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
+  async swipe(locator, deltaX, deltaY = 0) {
+    await this.press(locator);
+    await this.moveBy(deltaX, deltaY);
+    await this.release();
+  }
+
+  async swipeRight(locator) {
+    await this.swipe(locator, 190);
+  }
+
+  async swipeLeft(locator) {
+    await this.swipe(locator, -190);
+  }
+
+  async drag(locator, deltaY) {
+    await this.longPress(locator);
+    await this.moveBy(0, deltaY);
+    await this.release();
+  }
+}
