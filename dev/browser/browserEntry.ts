@@ -1,5 +1,3 @@
-import './preview.css';
-
 import { randomUUID } from 'expo-crypto';
 
 import { getRuntime } from '@/runtime/createRuntime';

@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { sortListIds } from '@/domain/listOrder';
+import { getNodeTitle } from '@/domain/tree/nodes';
 import type { TaskList } from '@/domain/types';
 import type { TaskState } from '@/store/taskStore';
 
@@ -27,4 +28,12 @@ export function useContainingList(nodeId: string): TaskList | undefined {
 /** Returns the id that the row `nodeId` has now. Signing in gives every local row a new id. */
 export function useCurrentNodeId(nodeId: string): string {
   return useTaskStore((state) => state.mergedIds.get(nodeId) ?? nodeId);
+}
+
+/** Returns the title of the list or task `nodeId`, or an empty string if it does not exist. */
+export function useNodeTitle(nodeId: string): string {
+  return useTaskStore(({ tree }) => {
+    const node = tree.getNode(nodeId);
+    return node ? getNodeTitle(node) : '';
+  });
 }
