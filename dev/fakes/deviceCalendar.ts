@@ -1,5 +1,5 @@
-import type { DeviceCalendar } from '@/services/deviceCalendar';
-
+import { createFakePermission, type FakePermission } from './createFakePermission';
 import type { FakeFactory } from './types';
 
-export const createFakeDeviceCalendar: FakeFactory<DeviceCalendar> = () => ({});
+export const createFakeDeviceCalendar: FakeFactory<FakePermission> = (environment) =>
+  createFakePermission(environment, 'your calendar');

@@ -1,12 +1,22 @@
-import type { AccountStores } from './accountStores';
+import { type CalendarLinkStore, openCalendarLinkStore } from '@/store/calendarLinkStore';
+import { createPermissionStore, type PermissionStore } from '@/store/permissionStore';
+
 import type { CoreStores } from './coreStores';
 
-export type DeviceStores = object;
-
-export function openDeviceStores(_stores: CoreStores & AccountStores): Promise<DeviceStores> {
-  return Promise.resolve({});
+export interface DeviceStores {
+  notificationPermissionStore: PermissionStore;
+  calendarPermissionStore: PermissionStore;
+  calendarLinkStore: CalendarLinkStore;
 }
 
-export function startReconcilers(_stores: CoreStores & AccountStores): () => void {
+export async function openDeviceStores(stores: CoreStores): Promise<DeviceStores> {
+  return {
+    notificationPermissionStore: createPermissionStore(stores.services.notifications),
+    calendarPermissionStore: createPermissionStore(stores.services.deviceCalendar),
+    calendarLinkStore: await openCalendarLinkStore(stores),
+  };
+}
+
+export function startReconcilers(_stores: CoreStores & DeviceStores): () => void {
   return () => undefined;
 }

@@ -1,5 +1,9 @@
-export type DeviceCalendar = object;
+import { getCalendarPermissions, requestCalendarPermissions } from 'expo-calendar';
+
+import { createPermissionSource, type PermissionSource } from './permission';
+
+export type DeviceCalendar = PermissionSource;
 
 export function createDeviceCalendar(): DeviceCalendar {
-  return {};
+  return createPermissionSource(getCalendarPermissions, requestCalendarPermissions);
 }

@@ -1,0 +1,18 @@
+import { defineTable } from './table';
+
+/** Links a task to its event in the device calendar. It belongs to one device and never syncs. */
+export interface CalendarLink {
+  taskId: string;
+  /** The task's "Add to device calendar" switch. */
+  enabled: boolean;
+  eventId: string | null;
+  /** Identifies the content that was last written to the event. */
+  fingerprint: string | null;
+}
+
+export const calendarEventTable = defineTable<CalendarLink>('calendar_events', {
+  taskId: 'text',
+  enabled: 'boolean',
+  eventId: 'text',
+  fingerprint: 'text',
+});

@@ -1,0 +1,30 @@
+import type { PermissionResponse } from 'expo';
+
+export type PermissionState = 'granted' | 'denied' | 'undetermined';
+
+/** A device capability that the user must allow. */
+export interface PermissionSource {
+  getPermission(): Promise<PermissionState>;
+  /** Shows the system prompt, unless the permission is granted or the system no longer asks for it. */
+  requestPermission(): Promise<PermissionState>;
+}
+
+type ReadPermission = () => Promise<PermissionResponse>;
+
+function getPermissionState({ granted, canAskAgain }: PermissionResponse): PermissionState {
+  if (granted) return 'granted';
+  // Android can report the status "denied" before the first prompt, so `status` is not used.
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+export function createPermissionSource(get: ReadPermission, request: ReadPermission): PermissionSource {
+  const getPermission = async (): Promise<PermissionState> => getPermissionState(await get());
+  return {
+    getPermission,
+    async requestPermission() {
+      const state = await getPermission();
+      if (state !== 'undetermined') return state;
+      return (await request()).granted ? 'granted' : 'denied';
+    },
+  };
+}
