@@ -9,7 +9,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 
 from sharing.models import Invite, Membership, Role
-from sync.tombstones import create_tombstones, delete_tombstones, iterate_membership_keys
+from sync.tombstones import create_tombstones, delete_list_tombstones, iterate_membership_keys
 from sync.transactions import SyncTransaction
 from tasks.models import Task, TaskList
 
@@ -23,8 +23,8 @@ def publish_lists(*, list_ids: Collection[UUID], sync_transaction: SyncTransacti
 
 
 def add_editor(*, user_id: UUID, list_id: UUID, sync_transaction: SyncTransaction) -> None:
-    membership = Membership.objects.create(task_list_id=list_id, user_id=user_id, role=Role.EDITOR)
-    delete_tombstones(keys=iterate_membership_keys(memberships=[membership]))
+    Membership.objects.create(task_list_id=list_id, user_id=user_id, role=Role.EDITOR)
+    delete_list_tombstones(user_id=user_id, list_id=list_id)
     # The tasks can be older than the new member's cursor.
     Task.objects.filter(task_list_id=list_id).update(synced_at=sync_transaction.synced_at)
     publish_lists(list_ids=[list_id], sync_transaction=sync_transaction)

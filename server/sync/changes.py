@@ -46,6 +46,7 @@ class InvalidChange:
     """A change that failed validation. `entity_id` is None if that field is invalid too."""
 
     id: UUID
+    entity: str
     entity_id: UUID | None
     detail: str
 

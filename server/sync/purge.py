@@ -11,8 +11,9 @@ from sync.models import RowEntity
 from sync.tombstones import TombstoneKey, create_tombstones
 from sync.transactions import SyncTransaction, open_sync_transaction
 from tasks.models import Task, TaskList
+from tasks.selectors import load_nodes, load_related_nodes
 from tasks.services import delete_tasks
-from tasks.tree import TaskTree, load_task_nodes
+from tasks.tree import TaskNode, TaskTree
 
 RETENTION_PERIOD = timedelta(days=30)
 
@@ -33,19 +34,17 @@ def purge_owner_rows(*, owner_id: UUID, now: datetime) -> None:
     with open_sync_transaction(user_id=owner_id) as sync_transaction:
         lists = TaskList.objects.filter(is_expired, owner_id=owner_id)
         delete_lists(lists=lists, sync_transaction=sync_transaction)
-        roots = Task.objects.filter(is_expired, task_list__owner_id=owner_id).order_by("depth")
-        _purge_subtrees(dict(roots.values_list("id", "task_list_id")), sync_transaction)
+        roots = load_nodes(condition=is_expired & Q(task_list__owner_id=owner_id))
+        _purge_subtrees(roots, sync_transaction)
 
 
-def _purge_subtrees(list_ids_by_root: dict[UUID, UUID], sync_transaction: SyncTransaction) -> None:
-    """Purges the subtrees. Ancestors precede descendants, so nested roots are skipped."""
-    list_ids = set(list_ids_by_root.values())
-    tree = TaskTree(load_task_nodes(list_ids=list_ids))
+def _purge_subtrees(roots: list[TaskNode], sync_transaction: SyncTransaction) -> None:
+    tree = TaskTree([*roots, *load_related_nodes(ancestors_of=[], descendants_of=roots)])
     task_ids: set[UUID] = set()
-    for root_id in list_ids_by_root:
-        if root_id not in task_ids:
-            task_ids.update(node.id for node in tree.iterate_subtree(root_id))
-    member_ids_by_list = get_member_ids_by_list(list_ids=list_ids)
+    for root in sorted(roots, key=lambda node: node.depth):
+        if root.id not in task_ids:
+            task_ids.update(node.id for node in tree.iterate_subtree(root.id))
+    member_ids_by_list = get_member_ids_by_list(list_ids={root.task_list_id for root in roots})
     keys = (
         TombstoneKey(user_id, RowEntity.TASK, task_id)
         for task_id in task_ids

@@ -3,6 +3,7 @@ from collections.abc import Collection, Iterable, Iterator
 from typing import NamedTuple
 from uuid import UUID
 
+from django.db.models import OuterRef, Subquery
 from more_itertools import chunked
 
 from sharing.models import Membership
@@ -51,3 +52,13 @@ def delete_tombstones(*, keys: Iterable[TombstoneKey]) -> None:
         Tombstone.objects.filter(
             pk__in=[pk for pk, *key in candidates if TombstoneKey(*key) in chunk]
         ).delete()
+
+
+def delete_list_tombstones(*, user_id: UUID, list_id: UUID) -> None:
+    """Deletes the tombstones of `user_id` for the list and for the tasks that are now in it."""
+    tombstones = Tombstone.objects.filter(user_id=user_id)
+    tombstones.filter(entity=RowEntity.LIST, entity_id=list_id).delete()
+    current_list_id = Task.objects.filter(id=OuterRef("entity_id")).values("task_list_id")
+    tombstones.alias(list_id=Subquery(current_list_id)).filter(
+        entity=RowEntity.TASK, list_id=list_id
+    ).delete()

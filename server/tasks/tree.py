@@ -1,7 +1,7 @@
 """The parent-child structure of tasks in memory. Depth is unlimited, so nothing here recurses."""
 
 from collections import defaultdict
-from collections.abc import Collection, Iterable, Iterator
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from typing import NamedTuple
 from uuid import UUID
@@ -28,13 +28,6 @@ class Position(NamedTuple):
 
     list_id: UUID
     depth: int
-
-
-def load_task_nodes(*, list_ids: Collection[UUID]) -> list[TaskNode]:
-    rows = Task.objects.filter(task_list_id__in=list_ids).values_list(
-        "id", "parent_id", "task_list_id", "depth", "deleted"
-    )
-    return [TaskNode(*row) for row in rows]
 
 
 def get_child_position(*, parent: Node | None, list_id: UUID) -> Position:

@@ -17,6 +17,12 @@ FIELD_GROUPS = {
     "deleted_at": "deleted",
     "delete_received_at": "deleted",
 }
+# Holds the timestamp of every field that has not been written since the row was created.
+CREATE_KEY = "create"
+
+
+def build_create_timestamps(change: Change) -> dict[str, int]:
+    return {CREATE_KEY: _convert_to_microseconds(change.updated_at)}
 
 
 def normalize_change(change: Change, *, synced_at: datetime) -> Change:
@@ -38,10 +44,11 @@ def normalize_change(change: Change, *, synced_at: datetime) -> Change:
 def select_winning_values(row: SyncedRow, change: Change) -> dict[str, Any]:
     """Returns the values of `change` that are not older than the ones in `row`."""
     timestamp = _convert_to_microseconds(change.updated_at)
+    create_timestamp = row.field_timestamps.get(CREATE_KEY, timestamp)
     return {
         name: value
         for name, value in change.values.items()
-        if timestamp >= row.field_timestamps.get(FIELD_GROUPS.get(name, name), timestamp)
+        if timestamp >= row.field_timestamps.get(FIELD_GROUPS.get(name, name), create_timestamp)
     }
 
 

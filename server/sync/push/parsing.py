@@ -53,7 +53,9 @@ def _build_invalid_change(item: dict[str, Any], detail: str) -> InvalidChange:
     change_id = _parse_uuid(item.get("id"))
     if change_id is None:
         raise serializers.ValidationError({"id": "Each change needs a valid UUID."})
-    return InvalidChange(change_id, _parse_uuid(item.get("entityId")), detail)
+    return InvalidChange(
+        change_id, str(item.get("entity")), _parse_uuid(item.get("entityId")), detail
+    )
 
 
 def _parse_uuid(value: object) -> UUID | None:

@@ -2,11 +2,11 @@ from uuid import UUID
 
 from sync.changes import Change, ChangeRejectedError
 from sync.models import RejectionCode
-from sync.push.merge import select_winning_values, write_values
+from sync.push.merge import build_create_timestamps, select_winning_values, write_values
 from sync.push.recovery import get_or_create_recovery_list
 from sync.push.working_set import WorkingSet
 from tasks.models import Task
-from tasks.tree import get_child_position
+from tasks.tree import Node, get_child_position
 
 
 def apply_task_change(working_set: WorkingSet, change: Change) -> None:
@@ -20,18 +20,18 @@ def apply_task_change(working_set: WorkingSet, change: Change) -> None:
 
 def _create_task(working_set: WorkingSet, change: Change) -> None:
     """Creates the task under its parent, else at the top of its list, else in a recovery list."""
-    parent = working_set.tasks.get(change.values["parent_id"])
+    parent = working_set.tree.nodes.get(change.values["parent_id"])
     list_id, depth = get_child_position(parent=parent, list_id=change.values["task_list_id"])
     if list_id not in working_set.lists:
         list_id = get_or_create_recovery_list(working_set).id
+    location = {"task_list_id": list_id, "parent_id": parent.id if parent else None, "depth": depth}
     task = Task(
         id=change.entity_id,
-        depth=depth,
         updated_at=change.updated_at,
         updated_by=working_set.user.id,
+        field_timestamps=build_create_timestamps(change),
+        **(change.values | location),
     )
-    location = {"task_list_id": list_id, "parent_id": parent.id if parent else None}
-    write_values(task, change.values | location, updated_at=change.updated_at)
     working_set.add_task(task)
 
 
@@ -65,8 +65,8 @@ def _move_task(
     working_set.tree.move_subtree(task, parent_id=parent_id, position=position)
 
 
-def _get_target_parent(working_set: WorkingSet, task: Task, parent_id: UUID) -> Task:
-    if parent_id not in working_set.tasks:
+def _get_target_parent(working_set: WorkingSet, task: Task, parent_id: UUID) -> Node:
+    if parent_id not in working_set.tree.nodes:
         raise ChangeRejectedError(
             RejectionCode.MOVE_TARGET_MISSING, f"parentId={parent_id} not found."
         )
@@ -79,4 +79,4 @@ def _get_target_parent(working_set: WorkingSet, task: Task, parent_id: UUID) -> 
         raise ChangeRejectedError(
             RejectionCode.MOVE_TARGET_MISSING, f"parentId={parent_id} is deleted."
         )
-    return working_set.tasks[parent_id]
+    return path[0]

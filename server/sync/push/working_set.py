@@ -6,12 +6,15 @@ from datetime import datetime
 from functools import cached_property
 from uuid import UUID
 
+from django.db.models import Q
+
 from accounts.models import User
 from sharing.selectors import get_member_ids_by_list
-from sync.changes import Change, InvalidChange
+from sync.changes import Change, Entity, InvalidChange
 from sync.models import UNIX_EPOCH, UserSettings
 from tasks.models import Task, TaskList
-from tasks.tree import TaskTree, load_task_nodes
+from tasks.selectors import load_nodes, load_related_nodes
+from tasks.tree import TaskNode, TaskTree
 
 
 @dataclass
@@ -27,7 +30,7 @@ class WorkingSet:
     inaccessible_list_ids: set[UUID]
     inaccessible_task_ids: set[UUID]
     member_ids_by_list: dict[UUID, set[UUID]]
-    # Holds `tasks` and the whole structure of each list that a move can involve.
+    # Holds `tasks`, the parents that changes name, and the ancestors and subtrees that moves need.
     tree: TaskTree
     unshared_list_ids: set[UUID] = field(default_factory=set)
     recovery_list: TaskList | None = None
@@ -54,22 +57,19 @@ def load_working_set(
     location_changes = [
         change for change in changes if isinstance(change, Change) and "parent_id" in change.values
     ]
-    stored_tasks = Task.objects.in_bulk(
-        named_ids | ({change.values["parent_id"] for change in location_changes} - {None})
-    )
+    parent_ids = {change.values["parent_id"] for change in location_changes} - {None}
+    stored_tasks = Task.objects.in_bulk(_get_entity_ids(changes, Entity.TASK))
+    stored_parents = load_nodes(condition=Q(id__in=parent_ids))
     stored_lists = TaskList.objects.in_bulk(
-        named_ids
+        _get_entity_ids(changes, Entity.LIST)
         | {change.values["task_list_id"] for change in location_changes}
         | {task.task_list_id for task in stored_tasks.values()}
+        | {parent.task_list_id for parent in stored_parents}
     )
     member_ids_by_list = get_member_ids_by_list(list_ids=stored_lists.keys())
-    lists = {
-        list_id: task_list
-        for list_id, task_list in stored_lists.items()
-        if user.id in member_ids_by_list[list_id]
-    }
+    lists = {row.id: row for row in stored_lists.values() if user.id in member_ids_by_list[row.id]}
     tasks = {task.id: task for task in stored_tasks.values() if task.task_list_id in lists}
-    move_list_ids = _get_move_list_ids(location_changes, tasks) & lists.keys()
+    parents = [parent for parent in stored_parents if parent.task_list_id in lists]
     return WorkingSet(
         user=user,
         synced_at=synced_at,
@@ -79,15 +79,22 @@ def load_working_set(
         inaccessible_list_ids=stored_lists.keys() - lists.keys(),
         inaccessible_task_ids=stored_tasks.keys() - tasks.keys(),
         member_ids_by_list=member_ids_by_list,
-        tree=TaskTree([*load_task_nodes(list_ids=move_list_ids), *tasks.values()]),
+        tree=_load_tree(location_changes, tasks, parents),
     )
 
 
-def _get_move_list_ids(location_changes: list[Change], tasks: dict[UUID, Task]) -> set[UUID]:
-    """Returns the source and target lists of `location_changes`, or none if all are creates."""
+def _get_entity_ids(changes: Sequence[Change | InvalidChange], entity: Entity) -> set[UUID]:
+    return {change.entity_id for change in changes if change.entity == entity and change.entity_id}
+
+
+def _load_tree(
+    location_changes: list[Change], tasks: dict[UUID, Task], parents: list[TaskNode]
+) -> TaskTree:
     task_ids = {change.entity_id for change in location_changes}
-    if len(task_ids) == len(location_changes) and task_ids.isdisjoint(tasks):
-        return set()
-    task_ids.update(change.values["parent_id"] for change in location_changes)
-    list_ids = {change.values["task_list_id"] for change in location_changes}
-    return list_ids | {task.task_list_id for task in tasks.values() if task.id in task_ids}
+    moved_tasks = [task for task in tasks.values() if task.id in task_ids]
+    # A repeated id means that the batch moves a task that it also creates.
+    has_moves = bool(moved_tasks) or len(task_ids) < len(location_changes)
+    related_nodes = load_related_nodes(
+        ancestors_of=parents if has_moves else [], descendants_of=moved_tasks
+    )
+    return TaskTree([*related_nodes, *parents, *tasks.values()])

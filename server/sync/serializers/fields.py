@@ -2,6 +2,7 @@ import re
 from datetime import UTC, datetime
 from typing import Any
 
+from django.core.validators import MaxLengthValidator
 from rest_framework import serializers
 
 # PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate.
@@ -18,6 +19,11 @@ MAX_DEADLINE = datetime(2101, 1, 1, 12, tzinfo=UTC)
 
 class TextField(serializers.CharField):
     """User text. Characters that cannot be stored are dropped, so that the rest is kept."""
+
+    def __init__(self, *, max_length: int, **kwargs: Any) -> None:
+        super().__init__(max_length=max_length, **kwargs)
+        # The other validators of CharField scan for the characters that are dropped below.
+        self.validators = [MaxLengthValidator(max_length)]
 
     def to_internal_value(self, data: object) -> str:
         if not isinstance(data, str):

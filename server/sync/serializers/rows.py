@@ -10,6 +10,7 @@ from typing import Any
 from rest_framework import serializers
 
 from sharing.models import Role
+from sync.expressions import IsoTimestamp
 from sync.models import Language, RowEntity, Theme
 from tasks.models import Color, Priority
 
@@ -23,10 +24,14 @@ class RowSerializer(serializers.Serializer[Row]):
 
 
 @cache
-def get_columns(serializer_class: type[RowSerializer]) -> dict[str, str]:
-    """Maps each JSON field name of `serializer_class` to its ORM lookup."""
-    fields = serializer_class().fields
-    return {name: "__".join(field.source_attrs) for name, field in fields.items()}
+def get_columns(serializer_class: type[RowSerializer]) -> dict[str, str | IsoTimestamp]:
+    """Maps each JSON field name of `serializer_class` to the expression that reads its value."""
+    columns: dict[str, str | IsoTimestamp] = {}
+    for name, field in serializer_class().fields.items():
+        lookup = "__".join(field.source_attrs)
+        is_time = isinstance(field, serializers.DateTimeField)
+        columns[name] = IsoTimestamp(lookup) if is_time else lookup
+    return columns
 
 
 class ListRowSerializer(RowSerializer):

@@ -10,7 +10,11 @@ def generate_id():
 
 def format_time(**offset):
     """Returns the current time plus `offset` (arguments of `timedelta`) in the wire format."""
-    return (datetime.now(UTC) + timedelta(**offset)).isoformat().replace("+00:00", "Z")
+    return (
+        (datetime.now(UTC) + timedelta(**offset))
+        .isoformat(timespec="milliseconds")
+        .replace("+00:00", "Z")
+    )
 
 
 def build_change(entity, entity_id, op="upsert", **payload):

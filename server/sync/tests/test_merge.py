@@ -150,3 +150,9 @@ def test_updated_by_names_the_author_of_the_last_effective_change(owner, editor,
     owner.push(build_task_edit(task_id, title="Earlier", updatedAt=format_time(minutes=-1)))
 
     assert owner.pull().tasks[task_id]["updatedBy"] == editor.user_id
+
+
+def test_edit_older_than_the_create_loses(owner, task_id):
+    owner.push(build_task_edit(task_id, title="Stale", updatedAt=format_time(days=-2)))
+
+    assert owner.pull().tasks[task_id]["title"] == "Paint"

@@ -18,15 +18,15 @@ def test_create_stores_every_task_field(owner, list_id):
         "notes": "  Two coats\n",
         "sortKey": "a1",
         "done": True,
-        "completedAt": "2025-07-19T08:00:00Z",
-        "deadline": "2025-07-20T00:00:00Z",
+        "completedAt": "2025-07-19T08:00:00.000Z",
+        "deadline": "2025-07-20T00:00:00.000Z",
         "allDay": True,
         "reminderOffsetMin": 15,
         "priority": "high",
         "color": "rose",
-        "updatedAt": "2025-07-19T09:00:00Z",
+        "updatedAt": "2025-07-19T09:00:00.000Z",
         "deleted": True,
-        "deletedAt": "2025-07-19T08:30:00Z",
+        "deletedAt": "2025-07-19T08:30:00.000Z",
     }
 
     task_id = owner.create_task(list_id, **payload)

@@ -1,0 +1,58 @@
+import json
+from contextlib import asynccontextmanager
+
+import httpx
+from websockets.asyncio.client import connect
+
+from sync.tests.integration.processes import TIMEOUT_SECONDS
+
+
+def create_http_client():
+    return httpx.AsyncClient(
+        # The release settings redirect requests that did not pass through a TLS proxy.
+        headers={"X-Forwarded-Proto": "https"},
+        # Shorter than uvicorn's 5 s, so that no request is sent on a connection as it closes.
+        limits=httpx.Limits(keepalive_expiry=2),
+        timeout=TIMEOUT_SECONDS,
+        trust_env=False,
+    )
+
+
+class SyncClient:
+    """One device's connection to a running server."""
+
+    def __init__(self, http_client, *, address, access_token):
+        self.http_client = http_client
+        self.address = address
+        self.access_token = access_token
+        self.cursor = {}
+        self.task_ids = set()
+
+    async def send_request(self, method, path, **options):
+        headers = {"Authorization": f"Bearer {self.access_token}"}
+        url = f"http://{self.address}{path}"
+        response = await self.http_client.request(method, url, headers=headers, **options)
+        return response.raise_for_status()
+
+    async def push(self, changes):
+        response = await self.send_request("POST", "/sync/push", json=changes)
+        assert all(result["status"] == "applied" for result in response.json()["results"])
+
+    async def pull(self):
+        has_more = True
+        while has_more:
+            page = (await self.send_request("GET", "/sync/pull", params=self.cursor)).json()
+            self.task_ids.update(task["id"] for task in page["tasks"])
+            self.task_ids.difference_update(row["entityId"] for row in page["tombstones"])
+            self.cursor, has_more = page["cursor"], page["hasMore"]
+
+    async def pull_from_start(self):
+        self.cursor, self.task_ids = {}, set()
+        await self.pull()
+
+    @asynccontextmanager
+    async def open_socket(self):
+        url = f"ws://{self.address}/sync/socket"
+        async with connect(url, proxy=None, open_timeout=TIMEOUT_SECONDS) as socket:
+            await socket.send(json.dumps({"accessToken": self.access_token}))
+            yield socket

@@ -1,0 +1,82 @@
+"""Runs the release settings as two server processes with Redis. Needs `redis-server` on PATH."""
+
+import asyncio
+from datetime import timedelta
+
+import pytest
+from channels.db import database_sync_to_async
+from django.db import connection
+from django.utils import timezone
+
+from config.tests.release_environment import create_release_environment
+from sync.tests.changes import build_list_create, build_task_create, generate_id
+from sync.tests.integration.client import SyncClient, create_http_client
+from sync.tests.integration.deployment import Deployment, build_database_url
+from sync.tests.integration.processes import TIMEOUT_SECONDS
+from tasks.models import Task
+
+pytestmark = [pytest.mark.integration, pytest.mark.django_db(transaction=True)]
+
+
+@pytest.fixture
+async def deployment(tmp_path):
+    database_url = build_database_url(connection.settings_dict["NAME"])
+    environment = create_release_environment(tmp_path) | {
+        "DATABASE_URL": database_url,
+        "PURGE_INTERVAL_SECONDS": "1",
+    }
+    with Deployment(directory=tmp_path, environment=environment) as deployment:
+        await deployment.start_redis()
+        yield deployment
+
+
+@pytest.fixture
+async def devices(deployment):
+    """Two devices of one account, each connected to its own server process."""
+    [access_token] = deployment.create_access_tokens(account_count=1)
+    servers = [await deployment.start_uvicorn() for _ in range(2)]
+    async with create_http_client() as http_client:
+        yield [
+            SyncClient(http_client, address=address, access_token=access_token)
+            for _, address in servers
+        ]
+
+
+async def create_task(device, **payload):
+    list_id, task_id = generate_id(), generate_id()
+    await device.push(
+        [build_list_create(list_id), build_task_create(list_id, task_id=task_id, **payload)]
+    )
+    return task_id
+
+
+async def pull_after_notification(device, socket):
+    assert await asyncio.wait_for(socket.recv(), TIMEOUT_SECONDS) == "{}"
+    await device.pull()
+
+
+async def test_edit_through_one_process_reaches_a_device_on_the_other(devices):
+    writer, reader = devices
+    async with reader.open_socket() as socket:
+        await pull_after_notification(reader, socket)
+
+        task_id = await create_task(writer)
+        await pull_after_notification(reader, socket)
+
+    assert reader.task_ids == {task_id}
+
+
+async def test_purge_scheduled_by_celery_beat_reaches_a_connected_device(deployment, devices):
+    writer, reader = devices
+    task_id = await create_task(writer, deleted=True)
+    await database_sync_to_async(Task.objects.update)(
+        delete_received_at=timezone.now() - timedelta(days=31)
+    )
+    async with reader.open_socket() as socket:
+        await pull_after_notification(reader, socket)
+        assert reader.task_ids == {task_id}
+
+        await deployment.start_celery()
+        await pull_after_notification(reader, socket)
+
+    assert reader.task_ids == set()
