@@ -1,3 +1,4 @@
+import gc
 import logging
 import os
 
@@ -17,3 +18,8 @@ from sync.routing import websocket_urlpatterns  # noqa: E402
 application = ProtocolTypeRouter(
     {"http": http_application, "websocket": URLRouter(websocket_urlpatterns)}
 )
+
+# A push or pull allocates tens of thousands of short-lived objects. Collecting less often, and
+# never scanning what start-up loaded, saves tens of milliseconds per request.
+gc.freeze()
+gc.set_threshold(50_000)
