@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { DEFAULT_SETTINGS, type ThemeSetting } from '@/domain/settings';
@@ -7,7 +7,7 @@ import { useAccentScheme } from '@/hooks/useAccentScheme';
 import { useServices } from '@/hooks/useRuntime';
 import { useSettingsStore } from '@/hooks/useSettingsStore';
 import { type AccentScheme, createTheme, getPaletteScheme } from '@/theme/createTheme';
-import { ThemeContext } from '@/theme/ThemeContext';
+import { ThemeContext, useTheme } from '@/theme/ThemeContext';
 
 const DEFAULT_ACCENT_SCHEME = getPaletteScheme(DEFAULT_SETTINGS.accent);
 
@@ -36,6 +36,18 @@ export function ThemeProvider({
   );
 }
 
+/** Applies the theme to the system's own views. The layout effect runs before the splash screen hides. */
+function SystemThemeBinding({ followsSystem }: { followsSystem: boolean }): null {
+  const { appearance } = useServices();
+  const { isDark, colors } = useTheme();
+
+  useLayoutEffect(
+    () => appearance.applyTheme({ followsSystem, isDark, backgroundColor: colors.background }),
+    [appearance, followsSystem, isDark, colors.background],
+  );
+  return null;
+}
+
 /** Provides the theme that the user's settings select. */
 export function SettingsThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const themeSetting = useSettingsStore((state) => state.settings.theme);
@@ -44,6 +56,7 @@ export function SettingsThemeProvider({ children }: { children: ReactNode }): Re
 
   return (
     <ThemeProvider themeSetting={themeSetting} accentScheme={accentScheme} isRtl={layoutDirection.isRtl}>
+      <SystemThemeBinding followsSystem={themeSetting === 'system'} />
       {children}
     </ThemeProvider>
   );

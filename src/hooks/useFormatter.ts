@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { type Formatter, getFormatter } from '@/i18n/formatter';
 
-import { useServices } from './useRuntime';
+import { useLocalePreferences } from './useLocalePreferences';
 
 export function useFormatter(): Formatter {
   const { i18n } = useTranslation();
-  return getFormatter(i18n.language, useServices().deviceLocale.getPreferences());
+  return getFormatter(i18n.language, useLocalePreferences());
 }

@@ -14,30 +14,58 @@ export interface Formatter {
 }
 
 const DATE_STYLES = {
+  weekdayInitial: { weekday: 'narrow' },
   weekday: { weekday: 'short' },
   monthDay: { month: 'short', day: 'numeric' },
   weekdayMonthDay: { weekday: 'short', month: 'short', day: 'numeric' },
+  weekdayMonthDayLong: { weekday: 'long', month: 'long', day: 'numeric' },
+  monthYear: { year: 'numeric', month: 'long' },
   medium: { year: 'numeric', month: 'short', day: 'numeric' },
   long: { year: 'numeric', month: 'long', day: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type DateStyle = keyof typeof DATE_STYLES;
 
+// Some Arabic regions default to the Islamic calendar and to Arabic-Indic digits.
+const GREGORIAN_WITH_LATIN_DIGITS = 'u-ca-gregory-nu-latn';
+
+function getCachedValue<Key, Value>(cache: Map<Key, Value>, key: Key, createValue: () => Value): Value {
+  const value = cache.get(key) ?? createValue();
+  cache.set(key, value);
+  return value;
+}
+
+/** Returns the epoch milliseconds at which UTC has the local date and time of `date`. */
+function getLocalTimeAsUtcMs(date: Date): number {
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate(), date.getHours(), date.getMinutes());
+}
+
 function createFormatter(locale: string, uses24HourClock: boolean): Formatter {
   const numberFormat = new Intl.NumberFormat(locale);
   const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
-  const timeFormat = new Intl.DateTimeFormat(locale, {
+  const dateTimeFormats = new Map<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>();
+  const timeOptions: Intl.DateTimeFormatOptions = {
     hour: 'numeric',
     minute: '2-digit',
     hourCycle: uses24HourClock ? 'h23' : 'h12',
-  });
-  const formatDate = (date: Date, style: DateStyle): string =>
-    date.toLocaleDateString(locale, DATE_STYLES[style]);
+  };
+
+  // A format keeps the time zone of its construction. Fixing it to UTC keeps it valid when the device's changes.
+  function formatDateTime(date: Date, options: Intl.DateTimeFormatOptions): string {
+    const dateTimeFormat = getCachedValue(
+      dateTimeFormats,
+      options,
+      () => new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }),
+    );
+    return dateTimeFormat.format(getLocalTimeAsUtcMs(date));
+  }
+
+  const formatDate = (date: Date, style: DateStyle): string => formatDateTime(date, DATE_STYLES[style]);
 
   return {
     formatNumber: (value) => numberFormat.format(value),
     formatPercent: (percent) => percentFormat.format(percent / 100),
-    formatTime: (date) => timeFormat.format(date),
+    formatTime: (date) => formatDateTime(date, timeOptions),
     formatDate,
     formatRelativeDay(date, now) {
       const dayOffset = differenceInCalendarDays(date, now);
@@ -52,10 +80,8 @@ function createFormatter(locale: string, uses24HourClock: boolean): Formatter {
 
 const formatters = new Map<string, Formatter>();
 
-/** Returns the cached formatter for `language`, since constructing an Intl format is slow. */
-export function getFormatter(language: string, { uses24HourClock }: LocalePreferences): Formatter {
-  const cacheKey = `${language}/${uses24HourClock}`;
-  const formatter = formatters.get(cacheKey) ?? createFormatter(language, uses24HourClock);
-  formatters.set(cacheKey, formatter);
-  return formatter;
+/** Returns the formatter for `language` in the device's region. It is cached, since Intl constructors are slow. */
+export function getFormatter(language: string, { regionCode, uses24HourClock }: LocalePreferences): Formatter {
+  const locale = [language, regionCode, GREGORIAN_WITH_LATIN_DIGITS].filter(Boolean).join('-');
+  return getCachedValue(formatters, `${locale}/${uses24HourClock}`, () => createFormatter(locale, uses24HourClock));
 }

@@ -4,9 +4,13 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { FALLBACK_LANGUAGE, findSupportedLanguage } from '@/domain/language';
+import type { Language } from '@/domain/settings';
 import type { DeviceLocale } from '@/services/deviceLocale';
 
+import { getFormatter } from './formatter';
 import { isolateText } from './isolateText';
+import { LANGUAGE_DEFINITIONS } from './languages';
 import en from './locales/en';
 
 declare module 'i18next' {
@@ -15,12 +19,29 @@ declare module 'i18next' {
   }
 }
 
-export function initializeI18n(_deviceLocale: DeviceLocale): void {
-  void i18next.use(initReactI18next).init({
-    lng: 'en',
-    resources: { en: { translation: en } },
-    initAsync: false,
-    // Text is never markup here, so the escape step only isolates the direction of interpolated values.
-    interpolation: { escape: isolateText },
-  });
+void i18next.use(initReactI18next).init({
+  lng: FALLBACK_LANGUAGE,
+  fallbackLng: FALLBACK_LANGUAGE,
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // Text is never markup here, so the escape step only isolates the direction of interpolated values.
+  interpolation: { escape: isolateText },
+});
+
+/** Loads and activates a language synchronously. A null `languageSetting` selects the device's language. */
+export function activateLanguage(languageSetting: Language | null, deviceLocale: DeviceLocale): void {
+  const preferences = deviceLocale.getPreferences();
+  const language = languageSetting ?? findSupportedLanguage(preferences.languageTags);
+
+  if (!i18next.hasResourceBundle(language, 'translation')) {
+    i18next.addResourceBundle(language, 'translation', LANGUAGE_DEFINITIONS[language].loadTranslations());
+  }
+  // The built-in `number` format ignores the device's region.
+  i18next.services.formatter?.add('number', getFormatter(language, preferences).formatNumber);
+  void i18next.changeLanguage(language);
+}
+
+/** Activates the device's language, which applies until the settings have loaded, or if they fail to load. */
+export function initializeI18n(deviceLocale: DeviceLocale): void {
+  activateLanguage(null, deviceLocale);
 }

@@ -1,13 +1,36 @@
-import { getCalendars } from 'expo-localization';
+import type { Day } from 'date-fns';
+import { getCalendars, getLocales, Weekday } from 'expo-localization';
+
+import { createSystemValue } from './createSystemValue';
 
 export interface LocalePreferences {
+  /** BCP 47 tags, in the user's order of preference. */
+  languageTags: string[];
+  regionCode: string | null;
   uses24HourClock: boolean;
+  /** 0 is Sunday. */
+  firstWeekday: Day;
 }
 
 export interface DeviceLocale {
+  /** The result keeps its reference until a preference changes. */
   getPreferences(): LocalePreferences;
+  /** Calls `listener` when a preference changes. Returns the unsubscribe function. */
+  subscribe(listener: () => void): () => void;
+}
+
+function readPreferences(): LocalePreferences {
+  const locales = getLocales();
+  const [calendar] = getCalendars();
+  return {
+    languageTags: locales.map((locale) => locale.languageTag),
+    regionCode: locales[0].regionCode,
+    uses24HourClock: calendar.uses24hourClock ?? true,
+    firstWeekday: ((calendar.firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY) as Day,
+  };
 }
 
 export function createDeviceLocale(): DeviceLocale {
-  return { getPreferences: () => ({ uses24HourClock: getCalendars()[0].uses24hourClock ?? true }) };
+  const { getValue, subscribe } = createSystemValue(readPreferences);
+  return { getPreferences: getValue, subscribe };
 }

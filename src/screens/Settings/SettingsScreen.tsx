@@ -17,8 +17,11 @@ import { spacing } from '@/theme';
 import { AccountCard } from './AccountCard';
 import { CalendarSyncRow } from './CalendarSyncRow';
 import { DefaultReminderRow } from './DefaultReminderRow';
+import { HolidayCountryRow } from './HolidayCountryRow';
+import { LanguageRow } from './LanguageRow';
 import { PremiumSection } from './PremiumSection';
 import { SpeechLanguageRow } from './SpeechLanguageRow';
+import { ThemeControls } from './ThemeControls';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -34,11 +37,17 @@ export function SettingsScreen(): ReactElement {
 
         <SectionHeading title={t('settings.appearance')} />
         <Card>
+          <ThemeControls />
+          <Separator />
+          <LanguageRow />
+          <Separator />
           <SpeechLanguageRow />
         </Card>
 
         <SectionHeading title={t('settings.dates')} />
         <Card>
+          <HolidayCountryRow />
+          <Separator />
           <DefaultReminderRow />
           <Separator />
           <CalendarSyncRow />

@@ -1,0 +1,38 @@
+import type { CoreStores } from './coreStores';
+
+const RELOAD_STATE_KEY = 'directionReload';
+
+export interface DirectionReload {
+  isRtl: boolean;
+  returnsToSettings: boolean;
+}
+
+interface StoredReload extends DirectionReload {
+  drafts: [nodeId: string, text: string][];
+}
+
+/** Stores all pending writes and the quick add drafts, then reloads. If a write fails, it rejects without reloading. */
+export async function startDirectionReload(
+  { services, writer, draftsByNodeId }: CoreStores,
+  reload: DirectionReload,
+): Promise<void> {
+  const storedReload: StoredReload = { ...reload, drafts: [...draftsByNodeId] };
+  writer.enqueue({ pairs: [[RELOAD_STATE_KEY, JSON.stringify(storedReload)]] });
+  await writer.flush();
+  await services.layoutDirection.reloadWithDirection(reload.isRtl);
+}
+
+/** Restores the drafts and returns the reload that caused this launch, or null after an ordinary launch. */
+export async function finishDirectionReload({
+  services,
+  writer,
+  draftsByNodeId,
+}: CoreStores): Promise<DirectionReload | null> {
+  const json = await services.keyValueStorage.getItem(RELOAD_STATE_KEY);
+  if (json === null) return null;
+
+  writer.enqueue({ removedKeys: [RELOAD_STATE_KEY] });
+  const { drafts, ...reload } = JSON.parse(json) as StoredReload;
+  for (const [nodeId, text] of drafts) draftsByNodeId.set(nodeId, text);
+  return reload;
+}
