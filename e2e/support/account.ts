@@ -1,0 +1,37 @@
+import { expect } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+/** Returns the ID token of a new account with the display name `name`. */
+export function createIdToken(name = 'Alex') {
+  return `test-${name.toLowerCase()}-${randomUUID()}`;
+}
+
+/** Makes the next tap on a sign-in button use `idToken`, without the account chooser. */
+export async function selectAccount({ page }, idToken) {
+  await page.evaluate((token) => window.stepwell.services.identity.setNextIdToken(token), idToken);
+}
+
+export async function syncNow({ page }) {
+  const hasSynced = await page.evaluate(async () =>
+    (await window.stepwell.getRuntime()).syncStore.getState().syncNow(),
+  );
+  expect(hasSynced).toBe(true);
+}
+
+/** Signs a launched device in without the UI, and waits for its first sync. */
+export async function signIn(device, idToken = createIdToken()) {
+  await selectAccount(device, idToken);
+  const outcome = await device.page.evaluate(async () =>
+    (await window.stepwell.getRuntime()).accountStore.getState().signIn('google'),
+  );
+  expect(outcome).toBe('signedIn');
+  await syncNow(device);
+}
+
+export async function goOffline({ page }) {
+  await page.context().setOffline(true);
+}
+
+export async function goOnline({ page }) {
+  await page.context().setOffline(false);
+}
