@@ -7,9 +7,8 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { TextInput } from '@/components/TextInput';
 import { createTask } from '@/domain/edits';
-import { getNodeTitle } from '@/domain/tree/nodes';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useTaskStore } from '@/hooks/useTaskStore';
+import { useNodeTitle } from '@/hooks/useTaskStore';
 import { shortenTitle } from '@/i18n/shortenTitle';
 import { getTitleErrorMessage } from '@/i18n/taskText';
 import { createStyles, radii, shadows, sizes, spacing, useTheme } from '@/theme';
@@ -36,10 +35,7 @@ export function QuickAdd({ nodeId, onAdded }: QuickAddProps): ReactElement {
   const inputRef = useRef<NativeTextInput>(null);
   const [text, setText] = useState(draftsByNodeId.get(nodeId) ?? '');
   const [error, setError] = useState<string | null>(null);
-  const levelTitle = useTaskStore(({ tree }) => {
-    const node = tree.getNode(nodeId);
-    return node ? getNodeTitle(node) : '';
-  });
+  const levelTitle = useNodeTitle(nodeId);
 
   function updateText(nextText: string): void {
     draftsByNodeId.set(nodeId, nextText);

@@ -1,3 +1,0 @@
-export function useTaskEditor(): (taskId: string) => void {
-  return () => undefined;
-}

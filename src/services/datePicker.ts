@@ -1,5 +1,0 @@
-export type DatePicker = object;
-
-export function createDatePicker(): DatePicker {
-  return {};
-}
