@@ -1,3 +1,103 @@
-export function UpNextScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import { Button } from '@/components/Button';
+import { Collapsible } from '@/components/Collapsible';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { ScreenTitle } from '@/components/ScreenTitle';
+import { TaskRow } from '@/components/task/TaskRow';
+import type { TaskTree } from '@/domain/tree/types';
+import { getUpNextTasks, UP_NEXT_SECTIONS, type UpNextSection } from '@/domain/upNext';
+import { useBottomPadding } from '@/hooks/useBottomPadding';
+import { useExitingIds } from '@/hooks/useExitingIds';
+import { useLevelNavigation } from '@/hooks/useLevelNavigation';
+import { useNow } from '@/hooks/useNow';
+import { usePathText } from '@/hooks/usePathText';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { useTaskStore } from '@/hooks/useTaskStore';
+import { spacing } from '@/theme';
+
+import { UpNextSectionHeader } from './UpNextSectionHeader';
+import { useTaskEditor } from '../TaskEditor/useTaskEditor';
+
+/** Returns the name of each section that has tasks, followed by the ids of those tasks. */
+function getRowIds(tree: TaskTree, now: Date): string[] {
+  return UP_NEXT_SECTIONS.flatMap((section) => {
+    const taskIds = getUpNextTasks(tree, section, now).map((task) => task.id);
+    return taskIds.length > 0 ? [section, ...taskIds] : [];
+  });
 }
+
+function isSection(rowId: string): rowId is UpNextSection {
+  return UP_NEXT_SECTIONS.some((section) => section === rowId);
+}
+
+const UpNextTaskRow = memo(function UpNextTaskRow({
+  id,
+  isLast,
+}: {
+  id: string;
+  isLast: boolean;
+}): ReactElement {
+  const parentNodeId = useTaskStore(({ tree }) => tree.getTaskNode(id)?.parentNodeId ?? id);
+  const path = usePathText(parentNodeId);
+  const { revealTask } = useLevelNavigation();
+  const openTaskEditor = useTaskEditor();
+
+  return (
+    <View style={isLast && styles.sectionEnd}>
+      <TaskRow
+        id={id}
+        path={path}
+        isFirst={false}
+        isLast={isLast}
+        onPress={revealTask}
+        onEdit={openTaskEditor}
+      />
+    </View>
+  );
+});
+
+export function UpNextScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const paddingBottom = useBottomPadding();
+  const refreshControl = useRefreshControl();
+  const now = useNow();
+  const rowIds = useTaskStore(useShallow(({ tree }) => getRowIds(tree, now)));
+  const { renderedIds, exitingIds } = useExitingIds(rowIds);
+
+  function renderRow(id: string, nextId: string | undefined): ReactElement {
+    if (isSection(id)) return <UpNextSectionHeader section={id} />;
+    return <UpNextTaskRow id={id} isLast={nextId === undefined || isSection(nextId)} />;
+  }
+
+  return (
+    <Screen>
+      <FlatList
+        data={renderedIds}
+        keyExtractor={(id) => id}
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+        ListHeaderComponent={<ScreenTitle title={t('upNext.title')} />}
+        ListEmptyComponent={
+          <EmptyState icon="sunny-outline" title={t('upNext.emptyTitle')} message={t('upNext.emptyMessage')}>
+            <Button label={t('upNext.backToLists')} variant="tonal" onPress={navigation.goBack} />
+          </EmptyState>
+        }
+        renderItem={({ item: id, index }) => (
+          <Collapsible isCollapsed={exitingIds.has(id)}>{renderRow(id, renderedIds[index + 1])}</Collapsible>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  sectionEnd: { paddingBottom: spacing.md },
+});
