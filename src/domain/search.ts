@@ -5,6 +5,7 @@ export const MAX_SEARCH_RESULTS = 200;
 
 export interface SearchResult {
   node: TreeNode;
+  depth: number;
   matchedField: 'title' | 'notes';
 }
 
@@ -63,14 +64,15 @@ export function normalizeSearchText(text: string): string {
     .normalize('NFC');
 }
 
-/** Sorts upper levels first, and siblings in their display order. */
-function sortByPosition(tree: TaskTree, results: SearchResult[]): SearchResult[] {
-  return results.sort(({ node: first }, { node: second }) => {
-    const depthDifference = tree.getDepth(first.id) - tree.getDepth(second.id);
-    if (depthDifference !== 0 || first.kind === 'list' || second.kind === 'list') return depthDifference;
-    if (first.parentNodeId !== second.parentNodeId) return first.parentNodeId < second.parentNodeId ? -1 : 1;
-    return compareSortKeys(first.task, second.task);
-  });
+/** Keeps siblings together and in their display order. */
+function compareWithinLevel(first: TreeNode, second: TreeNode): number {
+  if (first.kind === 'list' || second.kind === 'list') return 0;
+  if (first.parentNodeId !== second.parentNodeId) return first.parentNodeId < second.parentNodeId ? -1 : 1;
+  return compareSortKeys(first.task, second.task);
+}
+
+function comparePositions(first: SearchResult, second: SearchResult): number {
+  return first.depth - second.depth || compareWithinLevel(first.node, second.node);
 }
 
 /** Finds undeleted lists and tasks: title matches before notes matches, and open before done. */
@@ -82,14 +84,15 @@ export function searchTree(tree: TaskTree, query: string): SearchOutcome {
     title: { open: [], done: [] },
     notes: { open: [], done: [] },
   };
-  tree.visitMatches(term, (node, matchedField) => {
-    const group = groups[matchedField][node.kind === 'task' && node.task.done ? 'done' : 'open'];
-    if (group.length <= MAX_SEARCH_RESULTS && !tree.isDeleted(node.id)) group.push({ node, matchedField });
+  tree.visitMatches(term, (row, matchedField) => {
+    const group = groups[matchedField]['done' in row && row.done ? 'done' : 'open'];
+    const node = group.length <= MAX_SEARCH_RESULTS && !tree.isDeleted(row.id) && tree.getNode(row.id);
+    if (node) group.push({ node, depth: tree.getDepth(row.id), matchedField });
     return groups.title.open.length <= MAX_SEARCH_RESULTS;
   });
 
   const rankedGroups = [groups.title.open, groups.title.done, groups.notes.open, groups.notes.done];
-  const results = rankedGroups.flatMap((group) => sortByPosition(tree, group));
+  const results = rankedGroups.flatMap((group) => group.sort(comparePositions));
   return { results: results.slice(0, MAX_SEARCH_RESULTS), isCapped: results.length > MAX_SEARCH_RESULTS };
 }
 

@@ -6,6 +6,7 @@ import { createDeadlineIndex } from './deadlineIndex';
 import { type Entry, type EntryLocation, getDescendantTasks } from './entry';
 import { createEntryGraph } from './entryGraph';
 import { findNextOpenTasks } from './nextOpenTasks';
+import { readListNode, readNode, readTaskNode } from './readNode';
 import type { MutableTaskTree, RowUpdate, TreeNode } from './types';
 
 function compareCreationTimes(first: TaskList, second: TaskList): number {
@@ -85,9 +86,6 @@ export function createTaskTree(initialRows: Rows = { lists: [], tasks: [] }): Mu
     isDeleted,
     getTask,
     getList: (id) => graph.lists.get(id)?.row,
-    getNode: (id) => getEntry(id)?.node,
-    getTaskNode: (id) => graph.tasks.get(id)?.node,
-    getListNode: (id) => graph.lists.get(id)?.node,
     getListIds: () => listIds,
     getListId: (id) => getLocation(id)?.listId,
     getDepth: (id) => getLocation(id)?.depth ?? 0,
@@ -95,18 +93,33 @@ export function createTaskTree(initialRows: Rows = { lists: [], tasks: [] }): Mu
     getNextReminders: deadlineIndex.getNextReminders,
     getNextOpenTasks: (count, listId) => findNextOpenTasks(getEntries(listId ? [listId] : listIds), count),
 
+    getNode(id) {
+      const entry = getEntry(id);
+      return entry && readNode(entry);
+    },
+
+    getTaskNode(id) {
+      const entry = graph.tasks.get(id);
+      return entry && readTaskNode(entry);
+    },
+
+    getListNode(id) {
+      const entry = graph.lists.get(id);
+      return entry && readListNode(entry);
+    },
+
     visitMatches(term, visit) {
       for (const entries of [graph.lists, graph.tasks]) {
         for (const entry of entries.values()) {
           if (!entry.searchText.includes(term)) continue;
-          if (!visit(entry.node, entry.searchTitle.includes(term) ? 'title' : 'notes')) return;
+          if (!visit(entry.row, entry.searchTitle.includes(term) ? 'title' : 'notes')) return;
         }
       }
     },
 
     getAncestors(id) {
       const ancestors: TreeNode[] = [];
-      for (let entry = getEntry(id)?.parent; entry; entry = entry.parent) ancestors.push(entry.node);
+      for (let entry = getEntry(id)?.parent; entry; entry = entry.parent) ancestors.push(readNode(entry));
       return ancestors.reverse();
     },
 
@@ -119,7 +132,7 @@ export function createTaskTree(initialRows: Rows = { lists: [], tasks: [] }): Mu
       return getEntries(deletedRootIds)
         .filter((entry) => graph.lists.has(graph.getLocation(entry).listId))
         .sort((first, second) => getDeletionTimeMs(second) - getDeletionTimeMs(first))
-        .map((entry) => entry.node);
+        .map(readNode);
     },
 
     getAllRows() {

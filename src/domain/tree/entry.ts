@@ -14,7 +14,10 @@ export interface EntryLocation {
 interface BaseEntry<Kind, Row, Node> {
   kind: Kind;
   row: Row;
-  node: Node;
+  /** The last result of `readListNode` or `readTaskNode`, which may be outdated. */
+  lastNode: Node | null;
+  childIds: readonly string[];
+  totals: { -readonly [Field in keyof NodeTotals]: number };
   /** Null for a list, and for a task whose list is missing. */
   parent: Entry | null;
   /** The task that `row.parentId` names. Unlike `parent`, these links can form a cycle. */
@@ -36,7 +39,7 @@ interface BaseEntry<Kind, Row, Node> {
   minTimedRank: number;
   /** True while `children` must be filtered and sorted again. */
   hasStaleChildren: boolean;
-  /** True while `node` must be computed again. */
+  /** True while `totals` and the minimum ranks must be computed again. */
   isStale: boolean;
   staleChildCount: number;
 }
@@ -47,52 +50,20 @@ export type Entry = ListEntry | TaskEntry;
 
 const NO_IDS: readonly string[] = [];
 
-export const EMPTY_TOTALS: NodeTotals = {
-  progress: 0,
-  doneChildCount: 0,
-  descendantCount: 0,
-  openDescendantCount: 0,
-  leafCount: 0,
-  doneLeafCount: 0,
-};
-const OPEN_LEAF_TOTALS: NodeTotals = { ...EMPTY_TOTALS, leafCount: 1 };
-const DONE_LEAF_TOTALS: NodeTotals = { ...OPEN_LEAF_TOTALS, progress: 1, doneLeafCount: 1 };
-
-export function getLeafTotals(task: Task): NodeTotals {
-  return task.done ? DONE_LEAF_TOTALS : OPEN_LEAF_TOTALS;
-}
-
-export function createListNode(list: TaskList, childIds: readonly string[], totals: NodeTotals): ListNode {
-  return { kind: 'list', id: list.id, list, childIds, ...totals };
-}
-
-export function createTaskNode(
-  task: Task,
-  parentNodeId: string,
-  childIds: readonly string[],
-  totals: NodeTotals,
-): TaskNode {
-  // An edit runs this once for each ancestor, and a spread of `totals` takes several times as long.
-  return {
-    kind: 'task',
-    id: task.id,
-    task,
-    parentNodeId,
-    childIds,
-    progress: totals.progress,
-    doneChildCount: totals.doneChildCount,
-    descendantCount: totals.descendantCount,
-    openDescendantCount: totals.openDescendantCount,
-    leafCount: totals.leafCount,
-    doneLeafCount: totals.doneLeafCount,
-  };
-}
-
-function createEntry<Kind, Row, Node>(kind: Kind, row: Row, node: Node): BaseEntry<Kind, Row, Node> {
+function createEntry<Kind, Row, Node>(kind: Kind, row: Row): BaseEntry<Kind, Row, Node> {
   return {
     kind,
     row,
-    node,
+    lastNode: null,
+    childIds: NO_IDS,
+    totals: {
+      progress: 0,
+      doneChildCount: 0,
+      descendantCount: 0,
+      openDescendantCount: 0,
+      leafCount: 0,
+      doneLeafCount: 0,
+    },
     parent: null,
     namedParent: null,
     traversalId: 0,
@@ -115,23 +86,17 @@ function setSearchText(entry: Entry, title: string, notes: string | null): void 
   entry.searchText = notes ? [entry.searchTitle, normalizeSearchText(notes)].join('\n') : entry.searchTitle;
 }
 
-/** Stores `list` in `existing` or in a new entry. The caller refreshes the node. */
+/** Stores `list` in `existing` or in a new entry. The caller refreshes its totals. */
 export function upsertListEntry(existing: ListEntry | undefined, list: TaskList): ListEntry {
-  const entry: ListEntry = existing ?? createEntry('list', list, createListNode(list, NO_IDS, EMPTY_TOTALS));
+  const entry: ListEntry = existing ?? createEntry('list', list);
   setSearchText(entry, list.title, null);
   entry.row = list;
   return entry;
 }
 
-/** Stores `task` in `existing` or in a new entry. The caller links the entry and refreshes the node. */
+/** Stores `task` in `existing` or in a new entry. The caller links the entry and refreshes its totals. */
 export function upsertTaskEntry(existing: TaskEntry | undefined, task: Task): TaskEntry {
-  const entry: TaskEntry =
-    existing ??
-    createEntry(
-      'task',
-      task,
-      createTaskNode(task, task.parentId ?? task.listId, NO_IDS, getLeafTotals(task)),
-    );
+  const entry: TaskEntry = existing ?? createEntry('task', task);
   if (existing?.row.title !== task.title || existing.row.notes !== task.notes) {
     setSearchText(entry, task.title, task.notes);
   }

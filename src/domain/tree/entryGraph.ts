@@ -8,7 +8,7 @@ import {
   upsertListEntry,
   upsertTaskEntry,
 } from './entry';
-import { refreshNodes } from './rollup';
+import { refreshEntries } from './rollup';
 
 /** The entries and their links. After any `putList`, `putTask` and `remove` calls, `commit` makes it readable. */
 interface EntryGraph {
@@ -127,7 +127,7 @@ export function createEntryGraph(): EntryGraph {
 
     commit() {
       linkUnresolvedTasks();
-      refreshNodes(changedEntries);
+      refreshEntries(changedEntries);
       changedEntries = [];
     },
 

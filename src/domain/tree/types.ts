@@ -74,8 +74,8 @@ export interface TaskTree extends RowSource {
   getNextReminders(count: number, now: Date): TaskReminder[];
   /** The first `count` open tasks of one list or all: by deadline, undated last, then by priority. */
   getNextOpenTasks(count: number, listId?: string): Task[];
-  /** Calls `visit` for each node, deleted or not, whose normalized text contains `term`, until it returns false. */
-  visitMatches(term: string, visit: (node: TreeNode, matchedField: 'title' | 'notes') => boolean): void;
+  /** Calls `visit` for each row, deleted or not, whose normalized text contains `term`, until it returns false. */
+  visitMatches(term: string, visit: (row: Task | TaskList, matchedField: 'title' | 'notes') => boolean): void;
 }
 
 /** Rows to add or replace, and rows to remove. A later row replaces an earlier one with the same id. */
