@@ -3,7 +3,7 @@ import type { Timestamp } from './types';
 export const INVITE_CODE_LENGTH = 8;
 
 const GROUP_LENGTH = INVITE_CODE_LENGTH / 2;
-const INVITE_LINK = /stepwell:\/\/join\/([\w-]+)/i;
+const INVITE_LINK = /stepwell:\/\/join\/(\w{8})/i;
 const SEPARATORS = /[^\p{L}\p{N}]/gu;
 
 export interface Invite {

@@ -1,3 +1,8 @@
+import { grantsPremium } from '@/domain/entitlement';
+
+import { useEntitlement } from './useEntitlement';
+import { useNow } from './useNow';
+
 export function useIsPremium(): boolean {
-  return false;
+  return grantsPremium(useEntitlement(), useNow());
 }

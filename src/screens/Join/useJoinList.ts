@@ -1,3 +1,0 @@
-export function useJoinList(): (code?: string) => void {
-  return () => undefined;
-}

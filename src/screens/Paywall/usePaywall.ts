@@ -1,3 +1,0 @@
-export function usePaywall(): (reason: { kind: 'voice' }) => Promise<boolean> {
-  return () => Promise.resolve(true);
-}

@@ -1,0 +1,94 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { SharingApi, SharingResult } from '@/api/sharing';
+import type { Invite } from '@/domain/invites';
+
+import type { EntitlementStore } from './entitlementStore';
+import type { LostListStore } from './lostListStore';
+
+/** Each action that succeeds resolves after a sync, so the lists and memberships show its effect. */
+interface SharingState {
+  /** Null for a list without a valid code; absent until loaded. */
+  invitesByListId: Record<string, Invite | null>;
+  /** The code of the last join if the free limit blocked it, so that it need not be typed again. */
+  blockedInviteCode: string | null;
+  loadInvite(listId: string): Promise<SharingResult<Invite | null>>;
+  /** Shares the list if it is private, and replaces its code. */
+  createInvite(listId: string): Promise<SharingResult<Invite>>;
+  joinList(code: string): Promise<SharingResult<{ listId: string }>>;
+  removeMember(listId: string, userId: string): Promise<SharingResult>;
+  leaveList(listId: string, userId: string): Promise<SharingResult>;
+  stopSharing(listId: string): Promise<SharingResult>;
+}
+
+export type SharingStore = StoreApi<SharingState>;
+
+interface SharingDependencies {
+  api: SharingApi;
+  entitlementStore: EntitlementStore;
+  lostListStore: LostListStore;
+  /** Pushes the queue, then pulls. Does not reject. */
+  syncNow: () => Promise<unknown>;
+}
+
+export function createSharingStore({
+  api,
+  entitlementStore,
+  lostListStore,
+  syncNow,
+}: SharingDependencies): SharingStore {
+  /** A 402 also shows that a cached entitlement, or the lists that the Paywall names, may be stale. */
+  async function syncResult<Data>(result: SharingResult<Data>): Promise<SharingResult<Data>> {
+    const isOverLimit = result.error === 'shared_list_limit';
+    if (isOverLimit) await entitlementStore.getState().refreshEntitlement();
+    if (isOverLimit || !result.error) await syncNow();
+    return result;
+  }
+
+  return createStore<SharingState>((set, get) => {
+    function setInvite(listId: string, invite: Invite | null): void {
+      set({ invitesByListId: { ...get().invitesByListId, [listId]: invite } });
+    }
+
+    function syncRevocation(listId: string, result: SharingResult): Promise<SharingResult> {
+      if (!result.error) setInvite(listId, null);
+      return syncResult(result);
+    }
+
+    return {
+      invitesByListId: {},
+      blockedInviteCode: null,
+
+      async loadInvite(listId) {
+        const previousInvite = get().invitesByListId[listId];
+        const result = await api.getCurrentInvite(listId);
+        const isStale = get().invitesByListId[listId] !== previousInvite;
+        if (!result.error && !isStale) setInvite(listId, result.data);
+        return result;
+      },
+
+      async createInvite(listId) {
+        // The queue can hold the list itself, or the deletion that frees the user's shared list.
+        await syncNow();
+        const result = await api.createInvite(listId);
+        if (!result.error) setInvite(listId, result.data);
+        return syncResult(result);
+      },
+
+      async joinList(code) {
+        await syncNow();
+        const result = await api.joinList(code);
+        set({ blockedInviteCode: result.error === 'shared_list_limit' ? code : null });
+        return syncResult(result);
+      },
+
+      removeMember: async (listId, userId) => syncRevocation(listId, await api.deleteMember(listId, userId)),
+      stopSharing: async (listId) => syncRevocation(listId, await api.stopSharing(listId)),
+
+      leaveList: (listId, userId) =>
+        lostListStore
+          .getState()
+          .suppressReport(listId, async () => syncResult(await api.deleteMember(listId, userId))),
+    };
+  });
+}
