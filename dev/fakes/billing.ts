@@ -49,7 +49,10 @@ export const createFakeBilling: FakeFactory<FakeBilling> = ({ showPrompt, system
 
   function chargeOrder(order: Order): StoreTransaction {
     const transaction = createTransaction(account.purchaseId, order, 'active');
-    updateAccount({ subscription: { ...order, transaction, isFinished: false }, orderAwaitingApproval: null });
+    updateAccount({
+      subscription: { ...order, transaction, isFinished: false },
+      orderAwaitingApproval: null,
+    });
     return transaction;
   }
 
@@ -110,7 +113,10 @@ export const createFakeBilling: FakeFactory<FakeBilling> = ({ showPrompt, system
       if (choice === 'Fail') return { status: 'failed' };
       if (choice === 'Cancel restore') return { status: 'cancelled' };
       if (choice !== 'Unchanged') setSubscriptionStatus(STATUS_BY_CHOICE[choice]);
-      return { status: 'restored', transactions: account.subscription ? [account.subscription.transaction] : [] };
+      return {
+        status: 'restored',
+        transactions: account.subscription ? [account.subscription.transaction] : [],
+      };
     },
 
     finishTransaction(transactionId) {

@@ -37,5 +37,9 @@ export function createTransaction(
   status: SubscriptionStatus,
 ): StoreTransaction {
   const expiresAtMs = getExpiryDate(planId, status).getTime();
-  return { id: createRandomId(), receipt: `fake:${purchaseId}:${planId}:${status}:${expiresAtMs}`, accountId };
+  return {
+    id: createRandomId(),
+    receipt: `fake:${purchaseId}:${planId}:${status}:${expiresAtMs}`,
+    accountId,
+  };
 }

@@ -19,6 +19,9 @@ export function createEntitlementApi(api: ApiClient): EntitlementApi {
   return {
     getEntitlement: () => settleRequest(api.get<Schemas['Entitlement']>('/entitlement'), ERROR_CODES),
     verifyReceipt: (receipt, source) =>
-      settleRequest(api.post<Schemas['Entitlement']>('/entitlement/verify', { receipt, source }), ERROR_CODES),
+      settleRequest(
+        api.post<Schemas['Entitlement']>('/entitlement/verify', { receipt, source }),
+        ERROR_CODES,
+      ),
   };
 }

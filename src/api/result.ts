@@ -1,8 +1,7 @@
 import { getErrorCode } from './ApiError';
 
 export type ApiResult<Data, ErrorCode extends string> =
-  | { data: Data; error?: undefined }
-  | { error: ErrorCode | 'offline' | 'failed' };
+  { data: Data; error?: undefined } | { error: ErrorCode | 'offline' | 'failed' };
 
 /** Converts a rejection of `request` to a value. An error code outside `expectedCodes` becomes `failed`. */
 export async function settleRequest<Data, ErrorCode extends string>(

@@ -28,9 +28,14 @@ function ignoreNotFound(error: unknown): null {
 export function createSharingApi(api: ApiClient): SharingApi {
   return {
     getCurrentInvite: (listId) =>
-      settleRequest(api.get<Schemas['Invite']>(`/lists/${listId}/invites/current`).catch(ignoreNotFound), ERROR_CODES),
-    createInvite: (listId) => settleRequest(api.post<Schemas['Invite']>(`/lists/${listId}/invites`), ERROR_CODES),
-    joinList: (code) => settleRequest(api.post<Schemas['JoinResponse']>('/invites/join', { code }), ERROR_CODES),
+      settleRequest(
+        api.get<Schemas['Invite']>(`/lists/${listId}/invites/current`).catch(ignoreNotFound),
+        ERROR_CODES,
+      ),
+    createInvite: (listId) =>
+      settleRequest(api.post<Schemas['Invite']>(`/lists/${listId}/invites`), ERROR_CODES),
+    joinList: (code) =>
+      settleRequest(api.post<Schemas['JoinResponse']>('/invites/join', { code }), ERROR_CODES),
     deleteMember: (listId, userId) =>
       settleRequest(api.delete(`/lists/${listId}/members/${userId}`).catch(ignoreNotFound), ERROR_CODES),
     stopSharing: (listId) => settleRequest(api.delete(`/lists/${listId}/sharing`), ERROR_CODES),

@@ -40,7 +40,12 @@ export async function openPremiumStores(stores: CoreStores & AccountStores): Pro
     receiptStore,
     lostListStore,
     purchaseStore: createPurchaseStore({ billing, entitlementStore, receiptStore }),
-    sharingStore: createSharingStore({ api: createSharingApi(api), entitlementStore, lostListStore, syncNow }),
+    sharingStore: createSharingStore({
+      api: createSharingApi(api),
+      entitlementStore,
+      lostListStore,
+      syncNow,
+    }),
   };
 }
 

@@ -17,9 +17,7 @@ export interface StoreTransaction {
 type StoreFailure = { status: 'cancelled' | 'declined' | 'unavailable' | 'failed' };
 
 export type StorePurchaseResult =
-  | { status: 'purchased'; transaction: StoreTransaction }
-  | { status: 'pending' }
-  | StoreFailure;
+  { status: 'purchased'; transaction: StoreTransaction } | { status: 'pending' } | StoreFailure;
 
 export type StoreRestoreResult = { status: 'restored'; transactions: StoreTransaction[] } | StoreFailure;
 
@@ -91,7 +89,8 @@ function createStoreKitBilling(storeKit: StoreBillingModule): Billing {
     finishTransaction: (transactionId) => storeKit.finishTransaction(transactionId).catch(() => undefined),
 
     subscribe(listener) {
-      const emitTransaction = (transaction: NativeTransaction): void => listener(parseTransaction(transaction));
+      const emitTransaction = (transaction: NativeTransaction): void =>
+        listener(parseTransaction(transaction));
       const subscription = storeKit.addListener('onTransaction', emitTransaction);
       void storeKit.getUnfinishedTransactions().then((transactions) => transactions.forEach(emitTransaction));
       return () => subscription.remove();

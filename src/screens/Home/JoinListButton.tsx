@@ -9,7 +9,15 @@ import { useJoinList } from '../Join/useJoinList';
 export function JoinListButton(): ReactElement {
   const { t } = useTranslation();
   const joinList = useJoinList();
-  return <Button label={t('join.title')} icon="enter-outline" variant="text" onPress={joinList} style={styles.button} />;
+  return (
+    <Button
+      label={t('join.title')}
+      icon="enter-outline"
+      variant="text"
+      onPress={joinList}
+      style={styles.button}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -18,7 +18,13 @@ interface InviteCodeFieldProps {
   ref: Ref<NativeTextInput>;
 }
 
-export function InviteCodeField({ value, error, onChange, onSubmit, ref }: InviteCodeFieldProps): ReactElement {
+export function InviteCodeField({
+  value,
+  error,
+  onChange,
+  onSubmit,
+  ref,
+}: InviteCodeFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
 

@@ -30,7 +30,9 @@ export function JoinSheet({ linkedCode, onClose }: JoinSheetProps): ReactElement
   const requestWithPaywall = useLimitPaywall();
   const { runningAction, runAction } = useExclusiveAction<'join'>();
   const inputRef = useRef<TextInput>(null);
-  const [text, setText] = useState(formatInviteCode(normalizeInviteCode(linkedCode ?? blockedInviteCode ?? '')));
+  const [text, setText] = useState(
+    formatInviteCode(normalizeInviteCode(linkedCode ?? blockedInviteCode ?? '')),
+  );
   const [error, setError] = useState<SharingError | CodeError | null>(null);
   const isCodeError = error === 'wrong_length' || error === 'invite_not_valid';
 

@@ -22,7 +22,13 @@ export function LegalNotice(): ReactElement {
       </Text>
       <View style={styles.links}>
         {documents.map(({ label, url }) => (
-          <PressableScale key={label} role="link" aria-label={label} onPress={() => links.openUrl(url)} style={styles.link}>
+          <PressableScale
+            key={label}
+            role="link"
+            aria-label={label}
+            onPress={() => links.openUrl(url)}
+            style={styles.link}
+          >
             <Text variant="caption" isSecondary style={styles.label}>
               {label}
             </Text>

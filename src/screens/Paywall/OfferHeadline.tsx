@@ -23,10 +23,17 @@ function describeLimit(t: TFunction, sharedLists: TaskList[]): string {
   return t(`paywall.intro.${key}`, { title: shortenTitle(list.title) });
 }
 
-function getTexts(t: TFunction, reason: PaywallReason, sharedLists: TaskList[]): [headline: string, intro: string] {
+function getTexts(
+  t: TFunction,
+  reason: PaywallReason,
+  sharedLists: TaskList[],
+): [headline: string, intro: string] {
   switch (reason.kind) {
     case 'share':
-      return [t('paywall.headline.share', { title: shortenTitle(reason.listTitle) }), describeLimit(t, sharedLists)];
+      return [
+        t('paywall.headline.share', { title: shortenTitle(reason.listTitle) }),
+        describeLimit(t, sharedLists),
+      ];
     case 'join':
       return [t('paywall.headline.join'), describeLimit(t, sharedLists)];
     case 'voice':
@@ -66,7 +73,11 @@ export function OfferHeadline({ reason, onClose }: OfferHeadlineProps): ReactEle
         {intro}
       </Text>
       {manageLabel !== undefined && blockingList && (
-        <PressableScale aria-label={manageLabel} onPress={() => openSharedList(blockingList.id)} style={styles.link}>
+        <PressableScale
+          aria-label={manageLabel}
+          onPress={() => openSharedList(blockingList.id)}
+          style={styles.link}
+        >
           <Text variant="label" color={color} style={styles.linkLabel}>
             {manageLabel}
           </Text>

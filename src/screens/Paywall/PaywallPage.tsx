@@ -34,6 +34,12 @@ export function PaywallPage({ header, footer, children }: PaywallPageProps): Rea
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  body: { flexGrow: 1, gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.lg, paddingBottom: spacing.xs },
+  body: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    padding: spacing.xl,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
   footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
 });

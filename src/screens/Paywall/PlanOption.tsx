@@ -20,7 +20,13 @@ interface PlanOptionProps {
   onSelect: () => void;
 }
 
-export function PlanOption({ plan, savingPercent, isSelected, isDisabled, onSelect }: PlanOptionProps): ReactElement {
+export function PlanOption({
+  plan,
+  savingPercent,
+  isSelected,
+  isDisabled,
+  onSelect,
+}: PlanOptionProps): ReactElement {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const { formatPercent } = useFormatter();
@@ -31,7 +37,8 @@ export function PlanOption({ plan, savingPercent, isSelected, isDisabled, onSele
     style: 'currency',
     currency: plan.currencyCode,
   });
-  const detail = plan.period === 'monthly' ? t('paywall.billedMonthly') : t('paywall.pricePerMonth', { price });
+  const detail =
+    plan.period === 'monthly' ? t('paywall.billedMonthly') : t('paywall.pricePerMonth', { price });
 
   return (
     <PressableScale

@@ -37,7 +37,11 @@ export function StatusBadge({ icon }: { icon: IconName | null }): ReactElement {
 
   return (
     <Animated.View aria-hidden style={[styles.badge, scaleStyle]}>
-      {icon ? <Icon name={icon} size="xl" color={accent.main} /> : <ActivityIndicator size="large" color={accent.main} />}
+      {icon ? (
+        <Icon name={icon} size="xl" color={accent.main} />
+      ) : (
+        <ActivityIndicator size="large" color={accent.main} />
+      )}
     </Animated.View>
   );
 }

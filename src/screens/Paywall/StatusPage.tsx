@@ -39,7 +39,13 @@ export function StatusPage(props: StatusProps): ReactElement {
       header={
         <View style={styles.header}>
           <StatusBadge key={status} icon={STATUS_APPEARANCES[status].icon} />
-          <Text role="heading" variant={getHeadlineVariant(title)} color={accent.onTint} isCentered style={styles.title}>
+          <Text
+            role="heading"
+            variant={getHeadlineVariant(title)}
+            color={accent.onTint}
+            isCentered
+            style={styles.title}
+          >
             {title}
           </Text>
           <Text variant="label" color={accent.onTint} isCentered>

@@ -24,7 +24,8 @@ export function PremiumSection(): ReactElement {
 
   function getPlanTexts(): { label: string; detail?: string } {
     if (isPremium) return { label: t('premium.name'), detail: subscription?.summary };
-    if (hasUnverifiedReceipt) return { label: t('premium.name'), detail: t('paywall.status.verifying.title') };
+    if (hasUnverifiedReceipt)
+      return { label: t('premium.name'), detail: t('paywall.status.verifying.title') };
     return { label: t('premium.get'), detail: t('premium.pitch') };
   }
 
@@ -45,10 +46,19 @@ export function PremiumSection(): ReactElement {
         {isPremium && subscription && (
           <>
             {subscription.paymentWarning !== null && (
-              <Banner icon="alert-circle-outline" message={subscription.paymentWarning} style={styles.warning} />
+              <Banner
+                icon="alert-circle-outline"
+                message={subscription.paymentWarning}
+                style={styles.warning}
+              />
             )}
             <Separator />
-            <ActionRow icon="card-outline" label={t('premium.manage')} hasChevron onPress={subscription.openManagementPage} />
+            <ActionRow
+              icon="card-outline"
+              label={t('premium.manage')}
+              hasChevron
+              onPress={subscription.openManagementPage}
+            />
           </>
         )}
         <Separator />

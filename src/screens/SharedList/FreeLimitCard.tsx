@@ -22,12 +22,19 @@ export function FreeLimitCard(): ReactElement | null {
   return (
     <Card style={styles.card}>
       <View accessible style={styles.texts}>
-        <Text variant="label">{t('sharing.freeUsage', { used: usedCount, count: FREE_SHARED_LIST_LIMIT })}</Text>
+        <Text variant="label">
+          {t('sharing.freeUsage', { used: usedCount, count: FREE_SHARED_LIST_LIMIT })}
+        </Text>
         <Text variant="detail" isSecondary>
           {t('sharing.noLimit')}
         </Text>
       </View>
-      <Button label={t('premium.see')} variant="tonal" isCompact onPress={() => openPaywall({ kind: 'general' })} />
+      <Button
+        label={t('premium.see')}
+        variant="tonal"
+        isCompact
+        onPress={() => openPaywall({ kind: 'general' })}
+      />
     </Card>
   );
 }

@@ -43,7 +43,9 @@ export function InviteCard({ list, actions }: InviteCardProps): ReactElement {
   function renderContent(): ReactElement {
     if (invite) return <InviteCode invite={invite} listTitle={list.title} actions={actions} />;
     if (invite === undefined && !hasLoadFailed) {
-      return <ActivityIndicator aria-label={t('sharing.loadingCode')} color={accent.main} style={styles.spinner} />;
+      return (
+        <ActivityIndicator aria-label={t('sharing.loadingCode')} color={accent.main} style={styles.spinner} />
+      );
     }
     const hasNoCode = invite === null;
     return (

@@ -20,7 +20,11 @@ interface InviteCodeProps {
   actions: SharingActions;
 }
 
-export function InviteCode({ invite: { code, expiresAt }, listTitle, actions }: InviteCodeProps): ReactElement {
+export function InviteCode({
+  invite: { code, expiresAt },
+  listTitle,
+  actions,
+}: InviteCodeProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { textSharing } = useServices();
@@ -38,7 +42,11 @@ export function InviteCode({ invite: { code, expiresAt }, listTitle, actions }: 
 
   return (
     <>
-      <View accessible role="img" aria-label={t('sharing.inviteCodeSpelled', { characters: [...code].join(' ') })}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('sharing.inviteCodeSpelled', { characters: [...code].join(' ') })}
+      >
         <Text variant="title" isCentered selectable style={styles.code}>
           {formatInviteCode(code)}
         </Text>
@@ -57,16 +65,40 @@ export function InviteCode({ invite: { code, expiresAt }, listTitle, actions }: 
         />
       </View>
       <View style={[styles.row, styles.buttons]}>
-        <Button label={t('sharing.copy')} icon="copy-outline" variant="tonal" isCompact onPress={copyCode} style={styles.button} />
-        <Button label={t('sharing.send')} icon="share-outline" isCompact onPress={sendInvitation} style={styles.button} />
+        <Button
+          label={t('sharing.copy')}
+          icon="copy-outline"
+          variant="tonal"
+          isCompact
+          onPress={copyCode}
+          style={styles.button}
+        />
+        <Button
+          label={t('sharing.send')}
+          icon="share-outline"
+          isCompact
+          onPress={sendInvitation}
+          style={styles.button}
+        />
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  code: { paddingTop: spacing.xs, marginBottom: -spacing.sm, letterSpacing: spacing.xxs, writingDirection: 'ltr' },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', columnGap: spacing.sm },
+  code: {
+    paddingTop: spacing.xs,
+    marginBottom: -spacing.sm,
+    letterSpacing: spacing.xxs,
+    writingDirection: 'ltr',
+  },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
   textButton: { paddingHorizontal: spacing.xs },
   buttons: { rowGap: spacing.sm },
   button: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },

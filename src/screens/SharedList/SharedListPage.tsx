@@ -46,7 +46,13 @@ export function SharedListPage({ list }: { list: TaskList }): ReactElement {
           <Text variant="detailStrong" color={color}>
             {list.shared ? t('sharing.sharedList') : t('sharing.privateList')}
           </Text>
-          <Text ref={titleRef} role="heading" variant={getTitleVariant(list.title)} color={color} numberOfLines={3}>
+          <Text
+            ref={titleRef}
+            role="heading"
+            variant={getTitleVariant(list.title)}
+            color={color}
+            numberOfLines={3}
+          >
             {isolateText(list.title)}
           </Text>
         </TintedHeader>

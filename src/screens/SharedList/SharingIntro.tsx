@@ -41,7 +41,11 @@ export function SharingIntro({ actions }: { actions: SharingActions }): ReactEle
   const isSignedIn = useAccountStore((state) => state.user !== null);
 
   return (
-    <EmptyState illustration={<TeamworkIllustration />} title={t('sharing.introTitle')} message={t('sharing.introMessage')}>
+    <EmptyState
+      illustration={<TeamworkIllustration />}
+      title={t('sharing.introTitle')}
+      message={t('sharing.introMessage')}
+    >
       <Button
         label={isSignedIn ? t('sharing.start') : t('sharing.signInToStart')}
         isLoading={actions.runningAction === 'createInvite'}
@@ -63,5 +67,10 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.raised,
   },
-  text: { height: sizes.dot, marginEnd: 'auto', borderRadius: radii.round, backgroundColor: colors.controlBackground },
+  text: {
+    height: sizes.dot,
+    marginEnd: 'auto',
+    borderRadius: radii.round,
+    backgroundColor: colors.controlBackground,
+  },
 }));

@@ -68,7 +68,8 @@ export function useSharingActions(list: TaskList): SharingActions {
     runningAction,
     createInvite: () => runAction('createInvite', createInvite),
     replaceInvite: () => runConfirmed('replaceInvite', list.title, () => sharing.createInvite(list.id)),
-    removeMember: (userId, name) => runConfirmed('removeMember', name, () => sharing.removeMember(list.id, userId)),
+    removeMember: (userId, name) =>
+      runConfirmed('removeMember', name, () => sharing.removeMember(list.id, userId)),
     stopSharing: () => runConfirmed('stopSharing', list.title, () => sharing.stopSharing(list.id)),
     leaveList: (userId) => runConfirmed('leaveList', list.title, () => sharing.leaveList(list.id, userId)),
   };
