@@ -1,5 +1,20 @@
 import type { Widget } from '@/services/widget';
+import type { WidgetEntry } from '@/widgets/types';
 
 import type { FakeFactory } from './types';
 
-export const createFakeWidget: FakeFactory<Widget> = () => ({});
+interface FakeWidget extends Widget {
+  getTimeline(): WidgetEntry[];
+}
+
+export const createFakeWidget: FakeFactory<FakeWidget> = () => {
+  let timeline: WidgetEntry[] = [];
+  return {
+    getTimeline: () => timeline,
+    setTimeline(entries) {
+      timeline = entries;
+      return Promise.resolve();
+    },
+    registerRenderer: () => undefined,
+  };
+};

@@ -6,7 +6,7 @@ export interface CalendarLink {
   /** The task's "Add to device calendar" switch. */
   enabled: boolean;
   eventId: string | null;
-  /** Identifies the content that was last written to the event. */
+  /** The content that was last written to the event, as JSON. */
   fingerprint: string | null;
 }
 

@@ -1,5 +1,61 @@
-export type Widget = object;
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createWidget as createExpoWidget } from 'expo-widgets';
+import { Platform } from 'react-native';
+import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
+
+import { renderAndroidWidget } from '@/widgets/AndroidWidget';
+import { IosWidget } from '@/widgets/IosWidget';
+import { WIDGET_NAME, type WidgetContent, type WidgetEntry } from '@/widgets/types';
+
+const TIMELINE_KEY = 'widgetTimeline';
+
+export interface Widget {
+  /** Stores `entries`, which are in ascending order, and redraws the widget. */
+  setTimeline(entries: WidgetEntry[]): Promise<void>;
+  /**
+   * Lets the system redraw the widget while the app is stopped. `createTimeline` runs if none is stored yet.
+   * Call it once, while the entry module loads.
+   */
+  registerRenderer(createTimeline: () => Promise<void>): void;
+}
+
+function createIosWidget(): Widget {
+  const widget = createExpoWidget(WIDGET_NAME, IosWidget);
+  return {
+    setTimeline(entries) {
+      widget.updateTimeline(entries.map(({ startMs, content }) => ({ date: new Date(startMs), props: content })));
+      return Promise.resolve();
+    },
+    // The widget extension draws the timeline in its own process.
+    registerRenderer: () => undefined,
+  };
+}
+
+async function readCurrentContent(): Promise<WidgetContent | undefined> {
+  const entries = JSON.parse((await AsyncStorage.getItem(TIMELINE_KEY)) ?? '[]') as WidgetEntry[];
+  const startedEntries = entries.filter(({ startMs }) => startMs <= Date.now());
+  return (startedEntries.at(-1) ?? entries[0])?.content;
+}
+
+function createAndroidWidget(): Widget {
+  return {
+    async setTimeline(entries) {
+      await AsyncStorage.setItem(TIMELINE_KEY, JSON.stringify(entries));
+      const content = entries[0]?.content;
+      if (!content) return;
+      await requestWidgetUpdate({ widgetName: WIDGET_NAME, renderWidget: () => renderAndroidWidget(content) });
+    },
+
+    registerRenderer(createTimeline) {
+      registerWidgetTaskHandler(async ({ renderWidget }) => {
+        const content = await readCurrentContent();
+        if (content) renderWidget(renderAndroidWidget(content));
+        else await createTimeline();
+      });
+    },
+  };
+}
 
 export function createWidget(): Widget {
-  return {};
+  return Platform.OS === 'ios' ? createIosWidget() : createAndroidWidget();
 }
