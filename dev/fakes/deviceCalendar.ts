@@ -11,7 +11,9 @@ interface FakeDeviceCalendar extends DeviceCalendar, FakePermission {
 
 export const createFakeDeviceCalendar: FakeFactory<FakeDeviceCalendar> = (environment) => {
   const { systemStorage } = environment;
-  const eventsById = new Map(JSON.parse(systemStorage.getItem(STORAGE_KEY) ?? '[]') as [string, CalendarEvent][]);
+  const eventsById = new Map(
+    JSON.parse(systemStorage.getItem(STORAGE_KEY) ?? '[]') as [string, CalendarEvent][],
+  );
   const storeEvents = (): void => systemStorage.setItem(STORAGE_KEY, JSON.stringify([...eventsById]));
 
   return {

@@ -38,7 +38,8 @@ export const createFakeSpeech: FakeFactory<FakeSpeech> = (environment) => {
         onVolume(1);
         onTranscript(SAMPLE_TRANSCRIPT);
       }
-      if (choice === 'Keep speaking') await new Promise((resolve) => signal.addEventListener('abort', resolve));
+      if (choice === 'Keep speaking')
+        await new Promise((resolve) => signal.addEventListener('abort', resolve));
       else activeSignal = undefined;
       return error;
     },

@@ -17,7 +17,14 @@ export function getExpectedReminders(tree: TaskTree, now: Date, formatKey: strin
   return tree.getNextReminders(MAX_SCHEDULED_COUNT, now).map(({ task, fireAt }) => {
     const parent = tree.getNode(tree.getTaskNode(task.id)?.parentNodeId ?? task.listId);
     const parentTitle = parent ? getNodeTitle(parent) : '';
-    const fingerprint = [fireAt.getTime(), task.title, parentTitle, task.deadline, task.allDay, formatKey].join('\n');
+    const fingerprint = [
+      fireAt.getTime(),
+      task.title,
+      parentTitle,
+      task.deadline,
+      task.allDay,
+      formatKey,
+    ].join('\n');
     return { task, fireAt, parentTitle, fingerprint };
   });
 }

@@ -9,7 +9,12 @@ import type { DataStores } from '@/store/openDataStores';
 import type { PermissionStore } from '@/store/permissionStore';
 
 import { getFormatContext } from './getFormatContext';
-import { type ExpectedReminder, findOpenTask, getExpectedReminders, isAwaitingDelivery } from './reminderPlan';
+import {
+  type ExpectedReminder,
+  findOpenTask,
+  getExpectedReminders,
+  isAwaitingDelivery,
+} from './reminderPlan';
 
 interface ReminderDependencies extends DataStores {
   services: Pick<Services, 'notifications' | 'deviceLocale'>;
@@ -34,8 +39,18 @@ export async function openReminderReconciler({
       parent: shortenTitle(parentTitle),
       deadline: formatDeadline(task, fireAt, formatter),
     });
-    const notificationId = await notifications.scheduleReminder({ taskId: task.id, title: task.title, body, fireAt });
-    const row: StoredReminder = { taskId: task.id, notificationId, fireAt: fireAt.toISOString(), fingerprint };
+    const notificationId = await notifications.scheduleReminder({
+      taskId: task.id,
+      title: task.title,
+      body,
+      fireAt,
+    });
+    const row: StoredReminder = {
+      taskId: task.id,
+      notificationId,
+      fireAt: fireAt.toISOString(),
+      fingerprint,
+    };
     storedByTaskId.set(task.id, row);
     writer.enqueue({ transaction: () => reminderTable.upsert(database, [row]) });
   }
@@ -68,7 +83,9 @@ export async function openReminderReconciler({
 
     const changedReminders = expectedReminders.filter(
       ({ task, fingerprint }) =>
-        !hasScheduledAll || !scheduledIds.has(task.id) || storedByTaskId.get(task.id)?.fingerprint !== fingerprint,
+        !hasScheduledAll ||
+        !scheduledIds.has(task.id) ||
+        storedByTaskId.get(task.id)?.fingerprint !== fingerprint,
     );
     if (changedReminders.length === 0) return;
     await notifications.setLabels({

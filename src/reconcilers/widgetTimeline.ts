@@ -4,6 +4,7 @@ import { subDays } from 'date-fns/subDays';
 import i18next, { t } from 'i18next';
 
 import { type Deadline, getDeadlineDate, getDueTimeMs, hasDeadline, isOverdue } from '@/domain/deadline';
+import { isRtlLanguage } from '@/domain/language';
 import { getTaskUrl } from '@/domain/links';
 import type { PaletteKey, Task } from '@/domain/types';
 import type { Formatter } from '@/i18n/formatter';
@@ -37,7 +38,9 @@ function formatDueLabel(deadline: Deadline, now: Date, formatter: Formatter): st
 /** Returns the epoch milliseconds at which the result of `formatDueLabel` changes. */
 function getLabelChangeTimes(deadline: Deadline): number[] {
   const dueDay = startOfDay(getDeadlineDate(deadline));
-  const midnights = [MAX_MONTH_DAY_OFFSET, MAX_WEEKDAY_OFFSET, 0].map((offset) => subDays(dueDay, offset).getTime());
+  const midnights = [MAX_MONTH_DAY_OFFSET, MAX_WEEKDAY_OFFSET, 0].map((offset) =>
+    subDays(dueDay, offset).getTime(),
+  );
   return [...midnights, getDueTimeMs(deadline) + 1];
 }
 
@@ -54,7 +57,12 @@ function buildRow(task: WidgetTask, now: Date, formatter: Formatter): WidgetRow 
 }
 
 /** Returns an entry for `now` and for each later change of a label, so the widget stays right without the app. */
-export function buildWidgetTimeline(tasks: WidgetTask[], accent: PaletteKey, now: Date, formatter: Formatter): WidgetEntry[] {
+export function buildWidgetTimeline(
+  tasks: WidgetTask[],
+  accent: PaletteKey,
+  now: Date,
+  formatter: Formatter,
+): WidgetEntry[] {
   const changeTimes = tasks
     .filter(hasDeadline)
     .flatMap(getLabelChangeTimes)
@@ -63,7 +71,7 @@ export function buildWidgetTimeline(tasks: WidgetTask[], accent: PaletteKey, now
   const commonContent = {
     title: t('widget.title'),
     emptyMessage: t('widget.empty'),
-    isRtl: i18next.language === 'ar',
+    isRtl: isRtlLanguage(i18next.language),
     colors: {
       background: getSurfaceColor('card'),
       text: getSurfaceColor('text'),

@@ -11,6 +11,7 @@ import {
   getCalendars,
   getSourcesSync,
   requestCalendarPermissions,
+  type Source,
   SourceType,
 } from 'expo-calendar';
 import { Platform } from 'react-native';
@@ -67,7 +68,7 @@ function createAppCalendar(): Promise<ExpoCalendar> {
   }
 
   // Google accounts refuse new calendars, and iOS hides local ones while iCloud is on.
-  const sources = getSourcesSync();
+  const sources = getSourcesSync() as (Source & { type: SourceType })[];
   const source =
     sources.find(({ type, name }) => type === SourceType.CALDAV && name === 'iCloud') ??
     sources.find(({ type }) => type === SourceType.LOCAL);
@@ -79,7 +80,10 @@ function listEventsNear(calendar: ExpoCalendar, deadline: string): Promise<ExpoC
 }
 
 /** `ExpoCalendarEvent.get` is not used: it searches all calendars, and on iOS it expects another kind of id. */
-async function findSavedEvent(calendar: ExpoCalendar, saved: SavedEvent): Promise<ExpoCalendarEvent | undefined> {
+async function findSavedEvent(
+  calendar: ExpoCalendar,
+  saved: SavedEvent,
+): Promise<ExpoCalendarEvent | undefined> {
   return (await listEventsNear(calendar, saved.deadline)).find(({ id }) => id === saved.eventId);
 }
 
@@ -88,7 +92,11 @@ function getEventTimes(deadline: Deadline): { startDate: Date; endDate: Date; ti
   if (!deadline.allDay) return { startDate, endDate: addMinutes(startDate, EVENT_DURATION_MIN) };
   // iOS takes an all-day event in local time with an inclusive end, and Android in UTC with an exclusive end.
   if (Platform.OS === 'ios') return { startDate, endDate: startDate };
-  return { startDate: new Date(deadline.deadline), endDate: addHours(deadline.deadline, 24), timeZone: 'UTC' };
+  return {
+    startDate: new Date(deadline.deadline),
+    endDate: addHours(deadline.deadline, 24),
+    timeZone: 'UTC',
+  };
 }
 
 export function createDeviceCalendar(): DeviceCalendar {

@@ -1,4 +1,7 @@
-import { type ExpoSpeechRecognitionErrorCode, ExpoSpeechRecognitionModule as Recognizer } from 'expo-speech-recognition';
+import {
+  type ExpoSpeechRecognitionErrorCode,
+  ExpoSpeechRecognitionModule as Recognizer,
+} from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 
 import { createPermissionSource, type PermissionSource } from './permission';
@@ -32,7 +35,12 @@ export interface Speech extends PermissionSource {
   recognizeSpeech(request: RecognitionRequest): Promise<SpeechError | null>;
 }
 
-function runRecognition({ locale, signal, onTranscript, onVolume }: RecognitionRequest): Promise<SpeechError | null> {
+function runRecognition({
+  locale,
+  signal,
+  onTranscript,
+  onVolume,
+}: RecognitionRequest): Promise<SpeechError | null> {
   return new Promise((resolve) => {
     let hasStarted = false;
     let finalTranscript = '';

@@ -23,7 +23,9 @@ function createIosWidget(): Widget {
   const widget = createExpoWidget(WIDGET_NAME, IosWidget);
   return {
     setTimeline(entries) {
-      widget.updateTimeline(entries.map(({ startMs, content }) => ({ date: new Date(startMs), props: content })));
+      widget.updateTimeline(
+        entries.map(({ startMs, content }) => ({ date: new Date(startMs), props: content })),
+      );
       return Promise.resolve();
     },
     // The widget extension draws the timeline in its own process.
@@ -43,7 +45,10 @@ function createAndroidWidget(): Widget {
       await AsyncStorage.setItem(TIMELINE_KEY, JSON.stringify(entries));
       const content = entries[0]?.content;
       if (!content) return;
-      await requestWidgetUpdate({ widgetName: WIDGET_NAME, renderWidget: () => renderAndroidWidget(content) });
+      await requestWidgetUpdate({
+        widgetName: WIDGET_NAME,
+        renderWidget: () => renderAndroidWidget(content),
+      });
     },
 
     registerRenderer(createTimeline) {

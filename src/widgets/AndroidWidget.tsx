@@ -2,7 +2,13 @@
 import type { ReactElement } from 'react';
 import { FlexWidget, type HexColor, SvgWidget, TextWidget } from 'react-native-android-widget';
 
-import { WIDGET_ROW_COUNT, type WidgetColor, type WidgetContent, type WidgetRow, type WidgetScheme } from './types';
+import {
+  WIDGET_ROW_COUNT,
+  type WidgetColor,
+  type WidgetContent,
+  type WidgetRow,
+  type WidgetScheme,
+} from './types';
 
 const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 96 96">
   <rect width="96" height="96" rx="24" fill="#0A7569"/>
@@ -27,7 +33,9 @@ function orderForDirection({ isRtl }: WidgetContent, children: ReactElement[]): 
 
 function Header({ content, scheme }: WidgetProps): ReactElement {
   return (
-    <FlexWidget style={{ width: 'match_parent', flexDirection: 'row', alignItems: 'center', marginBottom: 4 }}>
+    <FlexWidget
+      style={{ width: 'match_parent', flexDirection: 'row', alignItems: 'center', marginBottom: 4 }}
+    >
       {orderForDirection(content, [
         <FlexWidget key="title" style={{ flex: 1, width: 0 }}>
           <TextWidget
@@ -76,7 +84,12 @@ function TaskRow({ content, scheme, row }: WidgetProps & { row: WidgetRow }): Re
             }}
           />
         </FlexWidget>,
-        <TextWidget key="due" text={row.dueLabel} maxLines={1} style={{ fontSize: 11, color: getColor(row.dueColor, scheme) }} />,
+        <TextWidget
+          key="due"
+          text={row.dueLabel}
+          maxLines={1}
+          style={{ fontSize: 11, color: getColor(row.dueColor, scheme) }}
+        />,
       ])}
     </FlexWidget>
   );
@@ -90,7 +103,10 @@ function EmptyState({ content: { colors, emptyMessage }, scheme }: WidgetProps):
   return (
     <FlexWidget style={{ flex: 1, width: 'match_parent', alignItems: 'center', justifyContent: 'center' }}>
       <SvgWidget svg={checkmarkSvg} style={{ width: 32, height: 32 }} />
-      <TextWidget text={emptyMessage} style={{ fontSize: 14, textAlign: 'center', color: getColor(colors.textSecondary, scheme) }} />
+      <TextWidget
+        text={emptyMessage}
+        style={{ fontSize: 14, textAlign: 'center', color: getColor(colors.textSecondary, scheme) }}
+      />
     </FlexWidget>
   );
 }

@@ -1,4 +1,15 @@
-import { Capsule, Circle, HStack, Image, Link, RoundedRectangle, Spacer, Text, VStack, ZStack } from '@expo/ui/swift-ui';
+import {
+  Capsule,
+  Circle,
+  HStack,
+  Image,
+  Link,
+  RoundedRectangle,
+  Spacer,
+  Text,
+  VStack,
+  ZStack,
+} from '@expo/ui/swift-ui';
 import {
   accessibilityHidden,
   accessibilityLabel,
@@ -20,7 +31,10 @@ import type { WidgetContent } from './types';
  * The "widget" directive compiles this function to a string that the widget extension evaluates. It can use only
  * its parameters and the @expo/ui imports, under their own names. `content` is empty in the system's placeholder.
  */
-export function IosWidget(content: WidgetContent | Record<string, never>, environment: WidgetEnvironment): ReactElement {
+export function IosWidget(
+  content: WidgetContent | Record<string, never>,
+  environment: WidgetEnvironment,
+): ReactElement {
   'widget';
   const { title, emptyMessage, colors, rows } = content;
   if (!rows) return <Spacer modifiers={[containerBackground('clear', 'widget')]} />;
@@ -51,7 +65,14 @@ export function IosWidget(content: WidgetContent | Record<string, never>, enviro
           {row.title}
         </Text>
         <Spacer minLength={0} />
-        <Text modifiers={[font({ size: 11 }), foregroundStyle(row.dueColor[scheme]), lineLimit(1), layoutPriority(1)]}>
+        <Text
+          modifiers={[
+            font({ size: 11 }),
+            foregroundStyle(row.dueColor[scheme]),
+            lineLimit(1),
+            layoutPriority(1),
+          ]}
+        >
           {row.dueLabel}
         </Text>
       </HStack>
@@ -62,19 +83,30 @@ export function IosWidget(content: WidgetContent | Record<string, never>, enviro
     <VStack spacing={6}>
       <Spacer />
       <Image systemName="checkmark" size={28} color={colors.accent[scheme]} />
-      <Text modifiers={[font({ size: 14 }), foregroundStyle(colors.textSecondary[scheme])]}>{emptyMessage}</Text>
+      <Text modifiers={[font({ size: 14 }), foregroundStyle(colors.textSecondary[scheme])]}>
+        {emptyMessage}
+      </Text>
       <Spacer />
     </VStack>
   );
 
-  const rootModifiers = [padding({ horizontal: 14, top: 14, bottom: 10 }), containerBackground(colors.background[scheme], 'widget')];
+  const rootModifiers = [
+    padding({ horizontal: 14, top: 14, bottom: 10 }),
+    containerBackground(colors.background[scheme], 'widget'),
+  ];
   // Before iOS 17 a small widget has one tap target and ignores links.
   if (rows[0]) rootModifiers.push(widgetURL(rows[0].url));
 
   return (
     <VStack spacing={0} modifiers={rootModifiers}>
       <HStack modifiers={[padding({ bottom: 6 })]}>
-        <Text modifiers={[font({ size: 17, weight: 'heavy' }), foregroundStyle(colors.text[scheme]), lineLimit(1)]}>
+        <Text
+          modifiers={[
+            font({ size: 17, weight: 'heavy' }),
+            foregroundStyle(colors.text[scheme]),
+            lineLimit(1),
+          ]}
+        >
           {title}
         </Text>
         <Spacer minLength={0} />

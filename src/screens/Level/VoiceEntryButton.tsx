@@ -26,7 +26,9 @@ export function VoiceEntryButton({ nodeId, onConfirm }: VoiceEntryButtonProps): 
   async function handlePress(): Promise<void> {
     const node = taskStore.getState().tree.getNode(nodeId);
     if (!node || !(isPremium || (await openPaywall({ kind: 'voice' })))) return;
-    const title = await openSheet<string>((close) => <VoiceEntrySheet levelTitle={getNodeTitle(node)} onClose={close} />);
+    const title = await openSheet<string>((close) => (
+      <VoiceEntrySheet levelTitle={getNodeTitle(node)} onClose={close} />
+    ));
     if (title !== undefined) onConfirm(title);
   }
 

@@ -8,5 +8,13 @@ import { useSpeechLanguage } from '../VoiceEntry/useSpeechLanguage';
 export function SpeechLanguageRow(): ReactElement {
   const { t } = useTranslation();
   const { languageName, pickLanguage } = useSpeechLanguage();
-  return <ActionRow icon="mic-outline" label={t('voice.language')} value={languageName} hasChevron onPress={pickLanguage} />;
+  return (
+    <ActionRow
+      icon="mic-outline"
+      label={t('voice.language')}
+      value={languageName}
+      hasChevron
+      onPress={pickLanguage}
+    />
+  );
 }

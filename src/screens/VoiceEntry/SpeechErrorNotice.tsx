@@ -32,7 +32,11 @@ export function SpeechErrorNotice({ error, onRetry }: SpeechErrorNoticeProps): R
   return (
     <EmptyState icon={SPEECH_ERROR_ICONS[error]} title={title} message={t(`voice.errors.${error}.message`)}>
       {error === 'denied' && <Button label={t('common.openSettings')} onPress={links.openSystemSettings} />}
-      <Button label={t('common.retry')} variant={error === 'denied' ? 'outline' : 'primary'} onPress={onRetry} />
+      <Button
+        label={t('common.retry')}
+        variant={error === 'denied' ? 'outline' : 'primary'}
+        onPress={onRetry}
+      />
     </EmptyState>
   );
 }

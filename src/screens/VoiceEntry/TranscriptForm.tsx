@@ -25,7 +25,12 @@ interface TranscriptFormProps {
 }
 
 /** The live transcript. Focusing it stops the microphone, so speech never overwrites a correction. */
-export function TranscriptForm({ store, levelTitle, onListen, onConfirm }: TranscriptFormProps): ReactElement {
+export function TranscriptForm({
+  store,
+  levelTitle,
+  onListen,
+  onConfirm,
+}: TranscriptFormProps): ReactElement {
   const { t } = useTranslation();
   const text = useStore(store, (state) => state.text);
   const error = useStore(store, (state) => state.error);

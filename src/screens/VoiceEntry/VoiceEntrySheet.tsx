@@ -82,7 +82,12 @@ export function VoiceEntrySheet({ levelTitle, onClose }: VoiceEntrySheetProps): 
       {blockingError ? (
         <SpeechErrorNotice error={blockingError} onRetry={handleListen} />
       ) : (
-        <TranscriptForm store={store} levelTitle={levelTitle} onListen={handleListen} onConfirm={handleConfirm} />
+        <TranscriptForm
+          store={store}
+          levelTitle={levelTitle}
+          onListen={handleListen}
+          onConfirm={handleConfirm}
+        />
       )}
       <Button label={t('common.cancel')} variant="text" onPress={handleDismiss} style={styles.cancel} />
     </Sheet>

@@ -1,6 +1,12 @@
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
-import Animated, { interpolate, type SharedValue, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  interpolate,
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { useReduceMotion } from '@/hooks/useReduceMotion';
 import type { DictationStore } from '@/store/dictationStore';
@@ -8,7 +14,9 @@ import { createStyles, durations, radii, sizes, spacing } from '@/theme';
 
 const BAR_WIDTH = 6;
 // Each bar's share of the full height at the highest volume.
-const BAR_SCALES = [0.14, 0.24, 0.44, 0.3, 0.66, 0.94, 0.54, 0.76, 1, 0.48, 0.7, 0.34, 0.54, 0.26, 0.16, 0.14];
+const BAR_SCALES = [
+  0.14, 0.24, 0.44, 0.3, 0.66, 0.94, 0.54, 0.76, 1, 0.48, 0.7, 0.34, 0.54, 0.26, 0.16, 0.14,
+];
 const SILENT_AMPLITUDE = 0.3;
 
 function Bar({ scale, volume }: { scale: number; volume: SharedValue<number> }): ReactElement {
@@ -41,6 +49,12 @@ export function Waveform({ store }: { store: DictationStore }): ReactElement {
 }
 
 const useStyles = createStyles(({ accent }) => ({
-  bars: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs, height: sizes.fab },
+  bars: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    height: sizes.fab,
+  },
   bar: { width: BAR_WIDTH, borderRadius: radii.round, backgroundColor: accent.main },
 }));

@@ -20,7 +20,11 @@ export function useSpeechLanguage(): SpeechLanguageSetting {
   async function pickLanguage(): Promise<boolean> {
     const languageOptions = SPEECH_LANGUAGES.map(({ code, locale, nativeName }) => {
       const translatedName = t(`voice.languages.${code}`);
-      return { value: locale, label: nativeName, detail: translatedName === nativeName ? undefined : translatedName };
+      return {
+        value: locale,
+        label: nativeName,
+        detail: translatedName === nativeName ? undefined : translatedName,
+      };
     });
     const speechLocale = await pickOption<string | null>({
       title: t('voice.language'),
@@ -31,5 +35,9 @@ export function useSpeechLanguage(): SpeechLanguageSetting {
     return speechLocale !== undefined;
   }
 
-  return { languageName: language?.nativeName ?? t('voice.deviceDefault'), isDeviceDefault: !language, pickLanguage };
+  return {
+    languageName: language?.nativeName ?? t('voice.deviceDefault'),
+    isDeviceDefault: !language,
+    pickLanguage,
+  };
 }
