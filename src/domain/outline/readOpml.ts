@@ -14,6 +14,7 @@ const DONE_ATTRIBUTES = ['_complete', 'complete', 'completed', 'checked', '_stat
 const NOTE_ATTRIBUTES = ['_note', 'note', 'description', 'url', 'htmlurl', 'xmlurl'];
 const DATE_ATTRIBUTES = ['_deadline', 'due'];
 
+const INVALID_NAME_CHARACTER = /[\s<"]/;
 const DONE_VALUE = /^(?:true|yes|1|checked|\d{4}-.*)$/i;
 const REMINDER_OFFSET = /^\d{1,6}$/;
 const UTC_TIMESTAMP = /^[12]\d{3}-\d\d-\d\dT[\d:.]+Z$/;
@@ -53,10 +54,11 @@ export function readOpml(text: string, builder: OutlineBuilder): void {
 
   const parser: Parser = new Parser(
     {
-      onattribute(_name, _value, quote) {
-        if (!quote) throwSyntaxError();
+      onattribute(name, _value, quote) {
+        if (!quote || INVALID_NAME_CHARACTER.test(name)) throwSyntaxError();
       },
       onopentag(name, attributes) {
+        if (INVALID_NAME_CHARACTER.test(name)) throwSyntaxError();
         if (name === 'outline') addElement(builder, attributes, openElementCount);
         openElementCount++;
       },

@@ -6,7 +6,7 @@ const CLOSING_HASHES = / #{1,6}$/;
 const HEADING_UNDERLINE = /^(?:={3,}|-{3,})$/;
 const HORIZONTAL_RULE = /^[-*_=][-*_= ]+[-*_=]$/;
 const BULLET = /^(?:[-*+–—]|\d{1,9}(?:\.\d{1,3}){0,8}[.)])(?:\s+|$)|^[•◦▪‣⁃●○■·]\s*/;
-const CHECKBOX = /^\[[ x+\-/✓]?\](?:\s+|$)|^[☐☑☒✅✓✔]\uFE0F?\s*/i;
+const CHECKBOX = /^\[[\sx+\-/✓]?\](?:\s+|$)|^[☐☑☒✅✓✔]\uFE0F?\s*/i;
 const CHECK_MARK = /[x+☑☒✅✓✔]/i;
 const QUOTE = /^\s*>(?: |$)/;
 const CODE_FENCE = /^(?:```+(?=[^`]*$)|~~~+)/;

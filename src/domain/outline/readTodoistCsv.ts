@@ -48,9 +48,13 @@ function createRow(columnNames: string[], cells: string[]): Row {
   return row;
 }
 
+function parseInteger(text: string): number {
+  return Number.parseInt(text.normalize('NFKC'), 10);
+}
+
 function addItemRow(builder: OutlineBuilder, row: Row, isSection: boolean): void {
-  const indent = Number.parseInt(row.get('INDENT') ?? '1', 10);
-  const priority = PRIORITY_BY_NUMBER[Number.parseInt(row.get('PRIORITY') ?? '4', 10)];
+  const indent = parseInteger(row.get('INDENT') ?? '1');
+  const priority = PRIORITY_BY_NUMBER[parseInteger(row.get('PRIORITY') ?? '4')];
   const hasValidIndent = indent > SECTION_LEVEL;
   const taskFields = { level: hasValidIndent ? indent : 1, priority };
   builder.addItem({
@@ -79,8 +83,11 @@ function addItemRow(builder: OutlineBuilder, row: Row, isSection: boolean): void
 function addRow(builder: OutlineBuilder, row: Row): void {
   const type = row.get('TYPE')?.toLowerCase();
   const isRepeatedHeader = type === 'type';
+  if (type === 'meta' || isRepeatedHeader) return;
+
   if (type === 'note') builder.appendNote(row.get('CONTENT') ?? '');
-  else if (type !== 'meta' && !isRepeatedHeader) addItemRow(builder, row, type === 'section');
+  else if (type === 'task' || type === 'section' || row.has('CONTENT')) addItemRow(builder, row, type === 'section');
+  else builder.addWarning('row_skipped');
 }
 
 export function readTodoistCsv(

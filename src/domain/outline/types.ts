@@ -21,6 +21,7 @@ export type OutlineWarningCode =
   | 'notes_too_long'
   | 'date_unreadable'
   | 'details_in_notes'
+  | 'row_skipped'
   | 'front_matter_skipped';
 
 export interface OutlineWarning {

@@ -1,0 +1,83 @@
+import { SAMPLE_LISTS } from '../../dev/sampleData/sampleLists';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { blockWrites, chooseFile, openSettingsRow, tapOption } from '../support/outline';
+
+const CAMPING_OUTLINE = `# Camping weekend
+## Gear
+- [x] Tent
+- [ ] Sleeping bags due:2099-06-12
+  - [ ] Air them out
+    > They have been in the cellar since autumn
+  - [x] Find the liners
+## Food
+- [ ] Buy gas due:someday
+- [ ] Marshmallows`;
+
+for (const theme of ['light', 'dark']) {
+  test(`Up next and Recently deleted in the ${theme} theme`, async ({ device }) => {
+    await device.launch({ lists: SAMPLE_LISTS, settings: { theme } });
+    await captureScreen(device, `up-next/home-row-${theme}`);
+    await device.getRow('Up next').tap();
+    await captureScreen(device, `up-next/${theme}`);
+    await device.touch.swipeLeft(device.getRow('Buy ceiling paint'));
+    await device.tapButton('Back');
+    await device.touch.swipeLeft(device.getRow('Thesis'));
+    await device.openLevel('New flat');
+    await device.touch.swipeLeft(device.getRow('Kitchen'));
+    await device.tapButton('Back');
+    await openSettingsRow(device, 'Recently deleted');
+    await captureScreen(device, `recently-deleted/${theme}`);
+  });
+
+  test(`the level menu and a paste in the ${theme} theme`, async ({ device }) => {
+    await device.launch({ lists: SAMPLE_LISTS, settings: { theme } });
+    await device.openLevel('Lisbon trip', 'Packing');
+    await device.tapButton('More actions');
+    await captureScreen(device, `level/menu-${theme}`);
+    await tapOption(device, 'Export list');
+    await captureScreen(device, `import-export/formats-${theme}`);
+    await device.tapButton('Cancel');
+    await device.getTextbox('New task').fill('Clothes\n  [x] Sandals\n  Rain jacket\nSunscreen');
+    await captureScreen(device, `import-export/paste-${theme}`);
+  });
+
+  test(`a file import in the ${theme} theme`, async ({ device }) => {
+    await device.launch({ lists: SAMPLE_LISTS, settings: { theme } });
+    await openSettingsRow(device, 'Import and export');
+    await captureScreen(device, `import-export/${theme}`);
+    await chooseFile(device, 'budget.csv', 'Month,Amount\nMay,20');
+    await captureScreen(device, `import-export/error-${theme}`);
+    await device.tapButton('Cancel');
+    await chooseFile(device, 'camping.md', CAMPING_OUTLINE);
+    await captureScreen(device, `import-export/preview-${theme}`);
+    await blockWrites(device);
+    await device.tapButton('Add 8 tasks');
+    await captureScreen(device, `import-export/progress-${theme}`);
+  });
+
+  test(`empty states in the ${theme} theme`, async ({ device }) => {
+    await device.launch({ settings: { theme } });
+    await openSettingsRow(device, 'Recently deleted');
+    await captureScreen(device, `recently-deleted/empty-${theme}`);
+    await device.tapButton('Back');
+    await device.tapButton('Import and export');
+    await captureScreen(device, `import-export/no-lists-${theme}`);
+    await device.tapButton('Back');
+    await device.tapButton('Back');
+    await device.addList('Garden');
+    await device.getRow('Up next').tap();
+    await captureScreen(device, `up-next/empty-${theme}`);
+  });
+}
+
+test('a deep outline with long titles on a narrow screen', async ({ createDevice }) => {
+  const device = await createDevice({ viewport: { width: 320, height: 640 } });
+  const lines = Array.from({ length: 9 }, (_, depth) => `${'\t'.repeat(depth)}Step ${depth + 1}`);
+  await device.launch({ lists: SAMPLE_LISTS });
+  await captureScreen(device, 'up-next/home-row-narrow');
+  await device.openLevel('Thesis');
+  await device.getTextbox('New task').fill(`${lines.join('\n')} ${'with a long title '.repeat(40)}`);
+  await device.getText('Level 9').scrollIntoViewIfNeeded();
+  await captureScreen(device, 'import-export/paste-narrow');
+});
