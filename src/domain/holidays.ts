@@ -1,3 +1,5 @@
+import { getDayKey } from './deadline';
+
 // prettier-ignore
 export const HOLIDAY_COUNTRIES = [
   'AE', 'AR', 'AT', 'AU', 'BE', 'BR', 'CA', 'CH', 'CL', 'CO', 'DE', 'EG', 'ES', 'FR', 'GB', 'ID',
@@ -34,11 +36,19 @@ const COUNTRIES_BY_LANGUAGE: Partial<Record<string, HolidayCountry[]>> = {
 };
 
 /** Returns the chosen country or else the device's region, and null if that is not a supported country. */
-export function resolveHolidayCountry(countrySetting: string | null, regionCode: string | null): HolidayCountry | null {
+export function resolveHolidayCountry(
+  countrySetting: string | null,
+  regionCode: string | null,
+): HolidayCountry | null {
   return HOLIDAY_COUNTRIES.find((country) => country === (countrySetting ?? regionCode)) ?? null;
 }
 
 /** Returns true if a reader of `language` may need the English names of the holidays of `country`. */
 export function needsEnglishNames(country: HolidayCountry, language: string): boolean {
   return !COUNTRIES_BY_LANGUAGE[language]?.includes(country);
+}
+
+export function getHolidaysOnDay(holidays: readonly Holiday[], date: Date): Holiday[] {
+  const dayKey = getDayKey(date);
+  return holidays.filter((holiday) => holiday.date === dayKey);
 }

@@ -19,7 +19,8 @@ export function useAccentScheme(): AccentScheme {
   const dynamicColors = useDynamicColors();
 
   return useMemo(
-    () => (prefersDynamicColors && dynamicColors ? getDynamicScheme(dynamicColors) : getPaletteScheme(accent)),
+    () =>
+      prefersDynamicColors && dynamicColors ? getDynamicScheme(dynamicColors) : getPaletteScheme(accent),
     [accent, prefersDynamicColors, dynamicColors],
   );
 }

@@ -81,7 +81,12 @@ function createFormatter(locale: string, uses24HourClock: boolean): Formatter {
 const formatters = new Map<string, Formatter>();
 
 /** Returns the formatter for `language` in the device's region. It is cached, since Intl constructors are slow. */
-export function getFormatter(language: string, { regionCode, uses24HourClock }: LocalePreferences): Formatter {
+export function getFormatter(
+  language: string,
+  { regionCode, uses24HourClock }: LocalePreferences,
+): Formatter {
   const locale = [language, regionCode, GREGORIAN_WITH_LATIN_DIGITS].filter(Boolean).join('-');
-  return getCachedValue(formatters, `${locale}/${uses24HourClock}`, () => createFormatter(locale, uses24HourClock));
+  return getCachedValue(formatters, `${locale}/${uses24HourClock}`, () =>
+    createFormatter(locale, uses24HourClock),
+  );
 }

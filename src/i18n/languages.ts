@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro evaluates a module at its first `require`. */
 import type { Language } from '@/domain/settings';
 
 import en from './locales/en';

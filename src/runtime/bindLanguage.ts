@@ -4,7 +4,8 @@ import type { CoreStores } from './coreStores';
 
 /** Makes the active language follow the setting and the device's preferences, also without a UI. */
 export function bindLanguage({ settingsStore, services: { deviceLocale } }: CoreStores): Promise<void> {
-  const updateLanguage = (): void => activateLanguage(settingsStore.getState().settings.language, deviceLocale);
+  const updateLanguage = (): void =>
+    activateLanguage(settingsStore.getState().settings.language, deviceLocale);
 
   updateLanguage();
   deviceLocale.subscribe(updateLanguage);

@@ -1,8 +1,12 @@
+import { createHolidayStore, type HolidayStore } from '@/store/holidayStore';
+
 import type { AccountStores } from './accountStores';
 import type { CoreStores } from './coreStores';
 
-export type HolidayStores = object;
+export interface HolidayStores {
+  holidayStore: HolidayStore;
+}
 
-export function openHolidayStores(_stores: CoreStores & AccountStores): Promise<HolidayStores> {
-  return Promise.resolve({});
+export function openHolidayStores(stores: CoreStores & AccountStores): Promise<HolidayStores> {
+  return Promise.resolve({ holidayStore: createHolidayStore(stores) });
 }

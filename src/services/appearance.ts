@@ -1,14 +1,19 @@
-import { getMaterial3Theme, isDynamicThemeSupported, type Material3Scheme } from '@pchmn/expo-material3-theme';
+import {
+  getMaterial3Theme,
+  isDynamicThemeSupported,
+  type Material3Scheme,
+} from '@pchmn/expo-material3-theme';
 import { NavigationBar } from 'expo-navigation-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance as NativeAppearance, Platform } from 'react-native';
 
 import { createSystemValue } from './createSystemValue';
 
-type PrimaryColors = Pick<Material3Scheme, 'primary' | 'onPrimary' | 'primaryContainer' | 'onPrimaryContainer'>;
-
 /** The Material 3 colors that Android derives from the wallpaper. */
-export type DynamicColors = Record<'light' | 'dark', PrimaryColors>;
+export interface DynamicColors {
+  light: Pick<Material3Scheme, 'primary' | 'primaryContainer' | 'onPrimaryContainer'>;
+  dark: Pick<Material3Scheme, 'primary' | 'onPrimary' | 'onPrimaryContainer'>;
+}
 
 export interface SystemTheme {
   followsSystem: boolean;
@@ -26,7 +31,9 @@ export interface Appearance {
 }
 
 export function createAppearance(): Appearance {
-  const { getValue, subscribe } = createSystemValue(() => (isDynamicThemeSupported ? getMaterial3Theme() : null));
+  const { getValue, subscribe } = createSystemValue(() =>
+    isDynamicThemeSupported ? getMaterial3Theme() : null,
+  );
 
   return {
     getDynamicColors: getValue,

@@ -9,6 +9,12 @@ export function HolidayCountryRow(): ReactElement {
   const { t } = useTranslation();
   const { countryLabel, pickCountry } = useHolidayCountry();
   return (
-    <ActionRow icon="earth-outline" label={t('settings.holidays')} value={countryLabel} hasChevron onPress={pickCountry} />
+    <ActionRow
+      icon="earth-outline"
+      label={t('settings.holidays')}
+      value={countryLabel}
+      hasChevron
+      onPress={pickCountry}
+    />
   );
 }
