@@ -75,7 +75,8 @@ def get_pull_page(*, user_id: UUID, cursor: Cursor) -> PullPage:
 
 def _filter_after_cursor(queryset: QuerySet[Any], id_column: str, cursor: Cursor) -> QuerySet[Any]:
     """Keeps the rows after `cursor`, and exposes `id_column` under the common name `row_id`."""
-    return queryset.annotate(row_id=F(id_column)).filter(
+    rows: QuerySet[Any] = queryset.annotate(row_id=F(id_column))
+    return rows.filter(
         Q(synced_at__gt=cursor.since) | Q(row_id__gt=cursor.after_id), synced_at__gte=cursor.since
     )
 

@@ -22,7 +22,9 @@ CREATE_KEY = "create"
 
 
 def build_create_timestamps(change: Change) -> dict[str, int]:
-    return {CREATE_KEY: _convert_to_microseconds(change.updated_at)}
+    timestamp = _convert_to_microseconds(change.updated_at)
+    # A delete wins over the create, even if the deleting device's clock is slow.
+    return {CREATE_KEY: timestamp, "deleted": timestamp if "deleted" in change.values else 0}
 
 
 def normalize_change(change: Change, *, synced_at: datetime) -> Change:

@@ -1,38 +1,37 @@
 import json
-from contextlib import asynccontextmanager
+import ssl
+from contextlib import AsyncExitStack, asynccontextmanager
 
 import httpx
 from websockets.asyncio.client import connect
 
 from sync.tests.integration.processes import TIMEOUT_SECONDS
 
-
-def create_http_client():
-    return httpx.AsyncClient(
-        # The release settings redirect requests that did not pass through a TLS proxy.
-        headers={"X-Forwarded-Proto": "https"},
-        # Shorter than uvicorn's 5 s, so that no request is sent on a connection as it closes.
-        limits=httpx.Limits(keepalive_expiry=2),
-        timeout=TIMEOUT_SECONDS,
-        trust_env=False,
-    )
+# Unused over plain HTTP, but httpx would otherwise load the root certificates for each client.
+SSL_CONTEXT = ssl.create_default_context()
 
 
-class SyncClient:
+class SyncClient(httpx.AsyncClient):
     """One device's connection to a running server."""
 
-    def __init__(self, http_client, *, address, access_token):
-        self.http_client = http_client
+    def __init__(self, *, address, access_token):
+        super().__init__(
+            base_url=f"http://{address}",
+            # The release settings redirect requests that did not pass through a TLS proxy.
+            headers={"Authorization": f"Bearer {access_token}", "X-Forwarded-Proto": "https"},
+            # Shorter than uvicorn's 5 s, so that no request is sent on a connection as it closes.
+            limits=httpx.Limits(keepalive_expiry=2),
+            timeout=TIMEOUT_SECONDS,
+            trust_env=False,
+            verify=SSL_CONTEXT,
+        )
         self.address = address
         self.access_token = access_token
         self.cursor = {}
         self.task_ids = set()
 
     async def send_request(self, method, path, **options):
-        headers = {"Authorization": f"Bearer {self.access_token}"}
-        url = f"http://{self.address}{path}"
-        response = await self.http_client.request(method, url, headers=headers, **options)
-        return response.raise_for_status()
+        return (await self.request(method, path, **options)).raise_for_status()
 
     async def push(self, changes):
         response = await self.send_request("POST", "/sync/push", json=changes)
@@ -56,3 +55,12 @@ class SyncClient:
         async with connect(url, proxy=None, open_timeout=TIMEOUT_SECONDS) as socket:
             await socket.send(json.dumps({"accessToken": self.access_token}))
             yield socket
+
+
+@asynccontextmanager
+async def open_clients(*, address, access_tokens):
+    async with AsyncExitStack() as stack:
+        yield [
+            await stack.enter_async_context(SyncClient(address=address, access_token=token))
+            for token in access_tokens
+        ]

@@ -10,7 +10,7 @@ from django.utils import timezone
 
 from config.tests.release_environment import create_release_environment
 from sync.tests.changes import build_list_create, build_task_create, generate_id
-from sync.tests.integration.client import SyncClient, create_http_client
+from sync.tests.integration.client import SyncClient
 from sync.tests.integration.deployment import Deployment, build_database_url
 from sync.tests.integration.processes import TIMEOUT_SECONDS
 from tasks.models import Task
@@ -34,12 +34,13 @@ async def deployment(tmp_path):
 async def devices(deployment):
     """Two devices of one account, each connected to its own server process."""
     [access_token] = deployment.create_access_tokens(account_count=1)
-    servers = [await deployment.start_uvicorn() for _ in range(2)]
-    async with create_http_client() as http_client:
-        yield [
-            SyncClient(http_client, address=address, access_token=access_token)
-            for _, address in servers
-        ]
+    _, first_address = await deployment.start_uvicorn()
+    _, second_address = await deployment.start_uvicorn()
+    async with (
+        SyncClient(address=first_address, access_token=access_token) as first_device,
+        SyncClient(address=second_address, access_token=access_token) as second_device,
+    ):
+        yield first_device, second_device
 
 
 async def create_task(device, **payload):
