@@ -1,1 +1,34 @@
-export function useSyncNotices(): void {}
+import { t } from 'i18next';
+import { useEffect } from 'react';
+
+import { useRuntime } from '@/hooks/useRuntime';
+import { useShowMessage } from '@/hooks/useSnackbar';
+import { useSyncStore } from '@/hooks/useSyncStore';
+import { describeRejections } from '@/i18n/rejectionText';
+
+/** Tells the user about rejected changes and an expired session, and tells a screen reader about going offline. */
+export function useSyncNotices(): void {
+  const { accountStore, syncStore, taskStore, services } = useRuntime();
+  const showMessage = useShowMessage();
+  const rejections = useSyncStore((state) => state.rejections);
+  const isOffline = useSyncStore((state) => state.isOffline);
+
+  useEffect(() => {
+    if (rejections.length === 0) return;
+    syncStore.getState().clearRejections();
+    const message = describeRejections(taskStore.getState().tree, rejections);
+    if (message) showMessage(message);
+  }, [rejections, showMessage, syncStore, taskStore]);
+
+  useEffect(
+    () =>
+      accountStore.subscribe(({ isSessionExpired }, previous) => {
+        if (isSessionExpired && !previous.isSessionExpired) showMessage(t('account.expired.notice'));
+      }),
+    [accountStore, showMessage],
+  );
+
+  useEffect(() => {
+    if (isOffline) services.screenReader.announce(t('sync.offline'));
+  }, [isOffline, services]);
+}

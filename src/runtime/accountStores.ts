@@ -4,6 +4,8 @@ import { openSessionStore } from '@/store/sessionStore';
 import { openSyncStore, type SyncStore } from '@/store/syncStore';
 
 import type { CoreStores } from './coreStores';
+import type { DeviceStores } from './deviceStores';
+import { startPushRegistration } from './pushRegistration';
 
 export interface AccountStores {
   /** Acts as the signed-in user. Without one, each request rejects with `signed_out`. */
@@ -27,6 +29,20 @@ export async function openAccountStores(coreStores: CoreStores): Promise<Account
   return { api, publicClient, syncStore, accountStore: createAccountStore(dependencies) };
 }
 
-export function startSync({ syncStore }: CoreStores & AccountStores): () => void {
-  return syncStore.getState().startAutoSync();
+/** Removes the account's text from the snackbar and from quick add when its data leaves the device. */
+function clearTextAtSignOut({ taskStore, snackbarStore, draftsByNodeId }: CoreStores): () => void {
+  return taskStore.subscribe(({ accountId }, previous) => {
+    if (previous.accountId === null || accountId === previous.accountId) return;
+    snackbarStore.getState().dismissAll();
+    draftsByNodeId.clear();
+  });
+}
+
+export function startSync(stores: CoreStores & AccountStores & DeviceStores): () => void {
+  const stopFunctions = [
+    stores.syncStore.getState().startAutoSync(),
+    clearTextAtSignOut(stores),
+    startPushRegistration(stores),
+  ];
+  return () => stopFunctions.forEach((stop) => stop());
 }

@@ -12,9 +12,9 @@ import type { SessionStore } from './sessionStore';
 export type SignInFailure = 'offline' | 'timeout' | 'refused' | 'unavailable';
 type SignInOutcome = 'signedIn' | 'cancelled' | SignInFailure;
 
-export interface SignInProgress {
+interface SignInProgress {
   provider: AuthProvider;
-  /** From 0 to 1 while the device's lists are being added to the account; null before that. */
+  /** From 0 to 1 during a large merge of the device's lists into the account; otherwise null. */
   mergedFraction: number | null;
 }
 
@@ -22,12 +22,14 @@ interface SignInOptions {
   /** The interface language, for the server's mail. */
   locale?: string;
   /** Asked if the device holds another account's lists. No answer cancels the sign-in. */
-  chooseListAction?(user: User): Promise<'merge' | 'remove' | undefined>;
+  chooseListAction?(): Promise<'merge' | 'remove' | undefined>;
 }
 
 export interface AccountState {
   /** Null for a local profile and after the session expired. It is set once the data belongs to this user. */
   user: User | null;
+  /** The device still holds an account's data and queues its edits, but the server ended the session. */
+  isSessionExpired: boolean;
   signInProgress: SignInProgress | null;
   /** Never rejects. Unless it resolves with `signedIn`, the data on the device is unchanged. */
   signIn(provider: AuthProvider, options?: SignInOptions): Promise<SignInOutcome>;
@@ -63,33 +65,40 @@ export function createAccountStore(dependencies: AccountStoreDependencies): Acco
     return accountId !== null && accountId !== user.id && tree.getAllRows().lists.length > 0;
   }
 
+  function getSessionFields(): Pick<AccountState, 'user' | 'isSessionExpired'> {
+    const user = sessionStore.getState().session?.user ?? null;
+    return { user, isSessionExpired: user === null && syncStorage.getAccountId() !== null };
+  }
+
   return createStore<AccountState>((set, get) => {
-    sessionStore.subscribe(({ session }) => set({ user: session?.user ?? null }));
+    sessionStore.subscribe(() => set(getSessionFields()));
+
+    function reportMergeProgress(mergedFraction: number): void {
+      const { signInProgress } = get();
+      const isSingleStep = mergedFraction === 1 && signInProgress?.mergedFraction === null;
+      if (signInProgress && !isSingleStep) set({ signInProgress: { ...signInProgress, mergedFraction } });
+    }
 
     async function openAccount(
-      provider: AuthProvider,
       credentials: Credentials,
       { chooseListAction }: SignInOptions,
     ): Promise<SignInOutcome> {
       const { user, refreshToken } = credentials;
-      const listAction = hasListsOfOtherAccount(user) ? await chooseListAction?.(user) : 'merge';
+      const listAction = hasListsOfOtherAccount(user) ? await chooseListAction?.() : 'merge';
       if (!listAction) {
         void revokeTokens(publicClient, refreshToken);
         return 'cancelled';
       }
 
-      const reportProgress = (mergedFraction: number): void =>
-        set(({ signInProgress }) => ({ signInProgress: signInProgress && { provider, mergedFraction } }));
-      reportProgress(0);
       await sessionStore.getState().storeCredentials(credentials);
       if (listAction === 'remove') await syncStorage.clearAccountData().catch(ignoreWriteFailure);
-      await syncStorage.mergeIntoAccount(user.id, reportProgress).catch(ignoreWriteFailure);
+      await syncStorage.mergeIntoAccount(user.id, reportMergeProgress).catch(ignoreWriteFailure);
       sessionStore.getState().startSession(credentials);
       return 'signedIn';
     }
 
     return {
-      user: sessionStore.getState().session?.user ?? null,
+      ...getSessionFields(),
       signInProgress: null,
 
       async signIn(provider, options = {}) {
@@ -100,7 +109,7 @@ export function createAccountStore(dependencies: AccountStoreDependencies): Acco
           const result = await services.identity.authenticate(provider);
           if (result.type !== 'success') return result.type;
           const request = { ...result.proof, locale: options.locale };
-          return await openAccount(provider, await exchangeIdToken(publicClient, provider, request), options);
+          return await openAccount(await exchangeIdToken(publicClient, provider, request), options);
         } catch (error) {
           return FAILURES_BY_ERROR_CODE[getErrorCode(error)] ?? 'unavailable';
         } finally {
@@ -110,9 +119,11 @@ export function createAccountStore(dependencies: AccountStoreDependencies): Acco
 
       async signOut() {
         const { session, endSession } = sessionStore.getState();
+        // Both take effect in memory at once, so no response can arrive between them.
+        const pendingWrite = syncStorage.clearAccountData().catch(ignoreWriteFailure);
         endSession();
         void session?.revoke();
-        await syncStorage.clearAccountData().catch(ignoreWriteFailure);
+        await pendingWrite;
       },
 
       async deleteAccount() {

@@ -59,7 +59,8 @@ export class Scenario {
   }
 
   recordChanges(changes) {
-    for (const { op, entityId } of changes) (op === 'delete' ? this.deletedIds : this.createdIds).add(entityId);
+    for (const { op, entityId } of changes)
+      (op === 'delete' ? this.deletedIds : this.createdIds).add(entityId);
   }
 
   recordPull({ userId }, { lists, tasks, memberships }) {

@@ -1,3 +1,0 @@
-export function useRefreshControl(): undefined {
-  return undefined;
-}

@@ -1,3 +1,0 @@
-export function useRequireAccount(): (message: string) => Promise<boolean> {
-  return () => Promise.resolve(false);
-}
