@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { createApp } from '@/App';
+import { getRuntime } from '@/runtime/createRuntime';
 import { registerBackgroundTasks } from '@/runtime/registerBackgroundTasks';
 import type { Services } from '@/services/types';
 
 import { PromptOverlay } from './prompt/PromptOverlay';
+import { seedDemoAccount } from './sampleData/seedDemoAccount';
 
 /** Registers the app as the release entry does, with the fakes' dialog above it. */
 export function registerDevApp(
@@ -24,6 +26,8 @@ export function registerDevApp(
     );
   }
 
+  // The app itself reports a failed start-up.
+  void getRuntime(services).then(seedDemoAccount, () => undefined);
   registerBackgroundTasks(services);
   registerRootComponent(DevApp);
 }

@@ -17,6 +17,7 @@ interface SheetPresentation {
 }
 
 export const OpenSheetContext = createContext<OpenSheet | null>(null);
+export const HasOpenSheetContext = createContext(false);
 export const SheetPresentationContext = createContext<SheetPresentation | null>(null);
 
 export function useOpenSheet(): OpenSheet {

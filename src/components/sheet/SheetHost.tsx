@@ -4,7 +4,12 @@ import { type GestureResponderEvent, type HostInstance, Keyboard, StyleSheet, Vi
 import { useServices } from '@/hooks/useRuntime';
 
 import { FocusReturnContext } from './FocusReturnContext';
-import { type OpenSheet, OpenSheetContext, SheetPresentationContext } from './SheetContext';
+import {
+  HasOpenSheetContext,
+  type OpenSheet,
+  OpenSheetContext,
+  SheetPresentationContext,
+} from './SheetContext';
 
 interface SheetEntry {
   id: number;
@@ -56,7 +61,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
     <OpenSheetContext value={openSheet}>
       <FocusReturnContext value={setFocusReturnTarget}>
         <View aria-hidden={topmostSheet !== undefined} collapsable={false} style={styles.content}>
-          {children}
+          <HasOpenSheetContext value={topmostSheet !== undefined}>{children}</HasOpenSheetContext>
         </View>
         {sheets.map((sheet) => (
           <SheetPresentationContext
