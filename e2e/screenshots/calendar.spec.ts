@@ -31,7 +31,7 @@ test('Calendar without holidays', async ({ device }) => {
 
   const pendingRoute = new Promise((resolve) => device.page.route('**/holidays?*', resolve, { times: 1 }));
   await device.page.getByRole('radio', { name: 'Australia' }).tap();
-  await getDayCell(device, 'December 1').tap();
+  await getDayCell(device, '1 December').tap();
   await captureScreen(device, 'calendar/loading');
   await (await pendingRoute).fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } });
   await captureScreen(device, 'calendar/failed');

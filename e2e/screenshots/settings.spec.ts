@@ -51,7 +51,8 @@ test('Home, Settings and a level in Arabic', async ({ device }) => {
   await captureScreen(device, 'arabic/settings');
   await device.tapButton(ar.common.back);
   await device.openLevel('New flat', 'Kitchen');
-  await device.addTask('شراء مصابيح LED (3)');
+  await device.getTextbox(ar.level.newTask).fill('شراء مصابيح LED (3)');
+  await device.tapButton(ar.level.addTask);
   await device.touch.press(device.getRow('Order worktop'));
   await device.touch.moveBy(-150);
   await captureScreen(device, 'arabic/swipe');
