@@ -8,7 +8,10 @@ const getLeftEdge = async (locator) => (await locator.boundingBox()).x;
 
 async function chooseLanguageWithReload({ page }, currentName, nextName) {
   await page.getByRole('button', { name: currentName }).first().tap();
-  await Promise.all([page.waitForEvent('load'), page.getByRole('radio', { name: new RegExp(`^${nextName}`) }).tap()]);
+  await Promise.all([
+    page.waitForEvent('load'),
+    page.getByRole('radio', { name: new RegExp(`^${nextName}`) }).tap(),
+  ]);
 }
 
 test('acceptance 12: Arabic mirrors the layout and the completing swipe', async ({ device }) => {
@@ -31,7 +34,9 @@ for (const { direction, distance, side, label, message } of [
   { direction: 'left', distance: -170, side: 'leading', label: ar.task.complete, message: ar.undo.completed },
   { direction: 'right', distance: 190, side: 'trailing', label: ar.common.delete, message: ar.undo.deleted },
 ]) {
-  test(`an Arabic row follows a finger to the ${direction} and runs the labeled action`, async ({ device }) => {
+  test(`an Arabic row follows a finger to the ${direction} and runs the labeled action`, async ({
+    device,
+  }) => {
     await setDeviceLocale(device, 'ar-EG');
     await device.launch({ lists: LISTS });
     await device.openLevel('Home');

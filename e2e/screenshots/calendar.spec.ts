@@ -57,3 +57,17 @@ test('Calendar with large text on a small phone', async ({ createDevice }) => {
   await device.getText('Christmas Day').scrollIntoViewIfNeeded();
   await captureScreen(device, 'calendar/large-text-day');
 });
+
+test('Calendar offline in Arabic, with large text on a small phone', async ({ createDevice }) => {
+  const device = await createDevice(SMALL_PHONE);
+  await enableLargeText(device);
+  await setDeviceLocale(device, 'ar-AE');
+  await launchInDecember(device, { holidayCountry: 'AE', theme: 'black' });
+  const calendarButton = device.getButton(ar.home.calendar);
+  await calendarButton.waitFor();
+  await device.page.context().setOffline(true);
+  await calendarButton.tap();
+  await captureScreen(device, 'calendar/large-text-arabic');
+  await device.getRow('Pack chargers').scrollIntoViewIfNeeded();
+  await captureScreen(device, 'calendar/large-text-arabic-day');
+});

@@ -57,3 +57,13 @@ test('Home, Settings and a level in Arabic', async ({ device }) => {
   await device.touch.moveBy(-150);
   await captureScreen(device, 'arabic/swipe');
 });
+
+test('Settings in Arabic, with large text on a small phone', async ({ createDevice }) => {
+  const device = await createDevice(SMALL_PHONE);
+  await enableLargeText(device);
+  await setDeviceLocale(device, 'ar-EG');
+  await device.launch({ lists: SAMPLE_LISTS, settings: { theme: 'dark' } });
+  await captureScreen(device, 'arabic/large-text-home');
+  await device.tapButton(ar.home.settings);
+  await captureScreen(device, 'arabic/large-text-settings');
+});

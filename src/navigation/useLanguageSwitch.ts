@@ -12,7 +12,10 @@ import { finishDirectionReload, startDirectionReload } from '@/runtime/direction
 function useCurrentRouteName(): string | undefined {
   const navigation = useNavigation();
   const container = useContext(NavigationContainerRefContext);
-  const subscribe = useCallback((listener: () => void) => navigation.addListener('state', listener), [navigation]);
+  const subscribe = useCallback(
+    (listener: () => void) => navigation.addListener('state', listener),
+    [navigation],
+  );
   return useSyncExternalStore(subscribe, () => container?.getCurrentRoute()?.name);
 }
 

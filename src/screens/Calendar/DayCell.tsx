@@ -13,6 +13,8 @@ import { PALETTES } from '@/theme/colors';
 const MAX_DOT_COUNT = 3;
 const DOT_SIZE = 6;
 const CELL_MIN_HEIGHT = 58;
+// Above this scale, adjacent two-digit days run together on a small phone.
+const MAX_DAY_FONT_SCALE = 1.4;
 
 function TaskDot({ taskId, isOnInverse }: { taskId: string; isOnInverse: boolean }): ReactElement {
   const styles = useStyles();
@@ -66,7 +68,11 @@ export const DayCell = memo(function DayCell({
       style={[styles.cell, isSelected && styles.selected]}
     >
       {isToday && !isSelected && <View style={styles.todayOutline} />}
-      <Text variant={isToday ? 'bodyStrong' : 'body'} color={color}>
+      <Text
+        variant={isToday ? 'bodyStrong' : 'body'}
+        color={color}
+        maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+      >
         {formatter.formatNumber(date.getDate())}
       </Text>
       <View style={styles.dots}>

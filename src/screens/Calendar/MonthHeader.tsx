@@ -49,7 +49,8 @@ export function MonthHeader({ month, canShiftMonth, shiftMonth }: MonthNavigatio
 const useStyles = createStyles(({ colors }) => ({
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    // A long title moves below the arrows, so they stay under the finger from month to month.
+    flexWrap: 'wrap-reverse',
     alignItems: 'center',
     justifyContent: 'flex-end',
     paddingStart: spacing.xl,

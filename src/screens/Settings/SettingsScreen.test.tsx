@@ -69,7 +69,7 @@ test('the language can return to the device’s', async () => {
   const { getSettings } = await renderSettings({ settings: { language: 'en' } });
 
   await press('Language, English');
-  await press('Same as phone, English', 'radio');
+  await press('Device default, English', 'radio');
 
   expect(getSettings().language).toBeNull();
 });
