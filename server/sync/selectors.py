@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any, NamedTuple
@@ -47,30 +48,44 @@ class PullPage:
 @transaction.atomic
 def get_pull_page(*, user_id: UUID, cursor: Cursor) -> PullPage:
     """Returns the next `PAGE_SIZE` rows after `cursor` that `user_id` can see."""
-    last_synced_at = lock_sync_states(user_id=user_id)
-    list_ids = list(
-        Membership.objects.filter(user_id=user_id).values_list("task_list_id", flat=True)
-    )
-    lists = _filter_after_cursor(TaskList.objects.filter(id__in=list_ids), "id", cursor)
-    tasks = _filter_after_cursor(Task.objects.filter(task_list_id__in=list_ids), "id", cursor)
-    settings = _filter_after_cursor(UserSettings.objects.filter(user_id=user_id), "user_id", cursor)
-    tombstones = _filter_after_cursor(
-        Tombstone.objects.filter(user_id=user_id), "entity_id", cursor
-    )
-
-    page_boundary = _find_page_boundary([lists, tasks, settings, tombstones])
-    end_cursor = page_boundary or Cursor(last_synced_at, MAX_UUID)
-    list_rows = _read_page_rows(lists, ListRowSerializer, end_cursor)
-    memberships = Membership.objects.filter(task_list_id__in=[row["id"] for row in list_rows])
+    latest_cursor = Cursor(lock_sync_states(user_id=user_id), MAX_UUID)
+    querysets = _get_changed_querysets(user_id, cursor) if cursor < latest_cursor else {}
+    page_boundary = _find_page_boundary(querysets.values()) if querysets else None
+    end_cursor = page_boundary or latest_cursor
+    rows = {
+        serializer_class: _read_page_rows(queryset, serializer_class, end_cursor)
+        for serializer_class, queryset in querysets.items()
+    }
+    lists = rows.get(ListRowSerializer, [])
     return PullPage(
-        lists=list_rows,
-        tasks=_read_page_rows(tasks, TaskRowSerializer, end_cursor),
-        memberships=_read_rows(memberships.order_by("joined_at"), MembershipSerializer),
-        settings=first(_read_page_rows(settings, SettingsRowSerializer, end_cursor), None),
-        tombstones=_read_page_rows(tombstones, TombstoneSerializer, end_cursor),
+        lists=lists,
+        tasks=rows.get(TaskRowSerializer, []),
+        memberships=_read_memberships(lists) if lists else [],
+        settings=first(rows.get(SettingsRowSerializer, []), None),
+        tombstones=rows.get(TombstoneSerializer, []),
         cursor=end_cursor,
         has_more=page_boundary is not None,
     )
+
+
+def _get_changed_querysets(
+    user_id: UUID, cursor: Cursor
+) -> dict[type[RowSerializer], QuerySet[Any]]:
+    """Returns the rows after `cursor` of each table that has any."""
+    list_ids = list(
+        Membership.objects.filter(user_id=user_id).values_list("task_list_id", flat=True)
+    )
+    lists = TaskList.objects.filter(id__in=list_ids)
+    tasks = Task.objects.filter(task_list_id__in=list_ids)
+    settings = UserSettings.objects.filter(user_id=user_id)
+    tombstones = Tombstone.objects.filter(user_id=user_id)
+    querysets: dict[type[RowSerializer], QuerySet[Any]] = {
+        ListRowSerializer: _filter_after_cursor(lists, "id", cursor),
+        TaskRowSerializer: _filter_after_cursor(tasks, "id", cursor),
+        SettingsRowSerializer: _filter_after_cursor(settings, "user_id", cursor),
+        TombstoneSerializer: _filter_after_cursor(tombstones, "entity_id", cursor),
+    }
+    return {key: queryset for key, queryset in querysets.items() if queryset.exists()}
 
 
 def _filter_after_cursor(queryset: QuerySet[Any], id_column: str, cursor: Cursor) -> QuerySet[Any]:
@@ -81,7 +96,7 @@ def _filter_after_cursor(queryset: QuerySet[Any], id_column: str, cursor: Cursor
     )
 
 
-def _find_page_boundary(querysets: list[QuerySet[Any]]) -> Cursor | None:
+def _find_page_boundary(querysets: Iterable[QuerySet[Any]]) -> Cursor | None:
     """Returns the key of the page's last row, or None if all rows fit on the page."""
     first_keys, *other_keys = (rows.values_list("synced_at", "row_id") for rows in querysets)
     keys = first_keys.union(*other_keys, all=True).order_by("synced_at", "row_id")
@@ -97,6 +112,11 @@ def _read_page_rows(
         synced_at__lte=end_cursor.since,
     )
     return _read_rows(rows.order_by("synced_at", "row_id"), serializer_class)
+
+
+def _read_memberships(lists: list[Row]) -> list[Row]:
+    memberships = Membership.objects.filter(task_list_id__in=[row["id"] for row in lists])
+    return _read_rows(memberships.order_by("joined_at"), MembershipSerializer)
 
 
 def _read_rows(queryset: QuerySet[Any], serializer_class: type[RowSerializer]) -> list[Row]:

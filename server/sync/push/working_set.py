@@ -93,8 +93,7 @@ def _load_tree(
     task_ids = {change.entity_id for change in location_changes}
     moved_tasks = [task for task in tasks.values() if task.id in task_ids]
     # A repeated id means that the batch moves a task that it also creates.
-    has_moves = bool(moved_tasks) or len(task_ids) < len(location_changes)
-    related_nodes = load_related_nodes(
-        ancestors_of=parents if has_moves else [], descendants_of=moved_tasks
-    )
+    if not moved_tasks and len(task_ids) == len(location_changes):
+        return TaskTree([*parents, *tasks.values()])
+    related_nodes = load_related_nodes(ancestors_of=parents, descendants_of=moved_tasks)
     return TaskTree([*related_nodes, *parents, *tasks.values()])
