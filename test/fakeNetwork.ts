@@ -99,6 +99,7 @@ export function createFakeNetwork() {
       ),
     /** Returns the requests that reached the server, all or those for `route`. */
     getRequests: (route) => requests.filter((request) => !route || matchesRoute(route, request.route)),
+    clearRequests: () => void requests.splice(0),
     setConnected(isNowConnected) {
       isConnected = isNowConnected;
       if (!isConnected) closeSockets();
@@ -109,4 +110,12 @@ export function createFakeNetwork() {
       sockets.forEach(({ listeners }) => listeners.onMessage(JSON.stringify(message))),
     closeSockets,
   };
+}
+
+/** Has the server refuse the session's tokens during one sync. */
+export async function expireSession({ services: { network }, syncStore }) {
+  const routes = ['POST /sync/push', 'GET /sync/pull', 'POST /auth/refresh'];
+  routes.forEach((route) => network.setRoute(route, createErrorResponse(401, 'invalid_token')));
+  await syncStore.getState().syncNow();
+  routes.forEach(network.restoreRoute);
 }

@@ -35,3 +35,14 @@ export async function goOffline({ page }) {
 export async function goOnline({ page }) {
   await page.context().setOffline(false);
 }
+
+/** Opens the Account screen from Home. */
+export async function openAccountScreen(device) {
+  await device.tapButton('Settings');
+  await device.getRow('Account').tap();
+}
+
+/** Answers the requests that match `urlPattern` with an error, in place of the server. */
+export async function failRequests({ page }, urlPattern, status, code = 'error') {
+  await page.route(urlPattern, (route) => route.fulfill({ status, json: { code, detail: code } }));
+}

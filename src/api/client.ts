@@ -1,9 +1,12 @@
-import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
+import axios, { type AxiosRequestConfig } from 'axios';
 
 import { convertToApiError, createSignedOutError, isUnauthorized } from './ApiError';
 import type { Session } from './session';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+
+/** What sends a request: the name of one of axios's adapters, or a function. */
+export type HttpAdapter = AxiosRequestConfig['adapter'];
 
 type RequestOptions = Pick<AxiosRequestConfig, 'params' | 'signal' | 'timeout'>;
 
@@ -25,7 +28,7 @@ function createClient(request: ApiClient['request']): ApiClient {
 }
 
 /** Creates the client for the endpoints that need no access token. */
-export function createPublicClient(apiUrl: string, adapter: AxiosAdapter): ApiClient {
+export function createPublicClient(apiUrl: string, adapter: HttpAdapter): ApiClient {
   const instance = axios.create({
     baseURL: apiUrl,
     adapter,
@@ -44,7 +47,7 @@ export function createPublicClient(apiUrl: string, adapter: AxiosAdapter): ApiCl
 
 /**
  * Creates the client that acts as the signed-in user. A 401 causes one token refresh and one retry. A request
- * that outlives its session rejects with `signed_out`, so a response never reaches the next account.
+ * that outlives its session rejects with `signed_out`, so its data never reaches the next account.
  */
 export function createAuthenticatedClient(
   publicClient: ApiClient,
@@ -53,7 +56,8 @@ export function createAuthenticatedClient(
   async function sendRequest<Body>(session: Session, config: AxiosRequestConfig): Promise<Body> {
     const headers = { Authorization: `Bearer ${session.getAccessToken()}` };
     const body = await publicClient.request<Body>({ ...config, headers });
-    session.assertActive();
+    // An empty response holds no data, and the one that confirms an account deletion can outlive its session.
+    if (body) session.assertActive();
     return body;
   }
 

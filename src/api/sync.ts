@@ -39,7 +39,11 @@ export async function pushChanges(
   signal: AbortSignal,
 ): Promise<Schemas['ChangeResult'][]> {
   const options = { signal, timeout: SYNC_TIMEOUT_MS };
-  return (await api.post<Schemas['PushResponse']>('/sync/push', changes, options)).results;
+  const { results } = await api.post<Schemas['PushResponse']>('/sync/push', changes, options);
+  if (results.length !== changes.length) {
+    throw new Error(`Expected ${changes.length} push results, received ${results.length}`);
+  }
+  return results;
 }
 
 export async function pullPage(

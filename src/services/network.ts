@@ -1,5 +1,6 @@
-import axios, { type AxiosAdapter } from 'axios';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+
+import type { HttpAdapter } from '@/api/client';
 
 export interface SocketListeners {
   onOpen(): void;
@@ -15,7 +16,7 @@ export interface Socket {
 }
 
 export interface Network {
-  httpAdapter: AxiosAdapter;
+  httpAdapter: HttpAdapter;
   openSocket(url: string, listeners: SocketListeners): Socket;
   /** Calls `listener` with the current connectivity and after each change. Returns the unsubscribe function. */
   subscribe(listener: (isConnected: boolean) => void): () => void;
@@ -56,5 +57,5 @@ function subscribeToConnectivity(listener: (isConnected: boolean) => void): () =
 }
 
 export function createNetwork(): Network {
-  return { httpAdapter: axios.getAdapter('xhr'), openSocket, subscribe: subscribeToConnectivity };
+  return { httpAdapter: 'xhr', openSocket, subscribe: subscribeToConnectivity };
 }

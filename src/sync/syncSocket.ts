@@ -11,6 +11,8 @@ interface SyncSocketOptions {
   session: Session;
   /** The server accepted the access token. Messages sent before this moment were missed. */
   onConnected(): void;
+  /** The connection broke or could not be opened. */
+  onConnectionFailed(): void;
   onDataChanged(): void;
   onEntitlementChanged(): void;
 }
@@ -53,6 +55,7 @@ export function connectSyncSocket(options: SyncSocketOptions): () => void {
         if (code === UNAUTHORIZED_CLOSE_CODE) {
           session.replaceAccessToken(accessToken).then(scheduleReconnect, scheduleReconnect);
         } else {
+          options.onConnectionFailed();
           scheduleReconnect();
         }
       },

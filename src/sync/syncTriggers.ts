@@ -40,6 +40,8 @@ export function startSyncTriggers({
         void scheduler.syncNow();
         onEntitlementChanged();
       },
+      // The sync shows whether the server is down, and polls on a network that blocks WebSockets.
+      onConnectionFailed: scheduler.requestSync,
       onDataChanged: scheduler.requestSync,
       onEntitlementChanged,
     });
