@@ -22,6 +22,10 @@ const extra: AppConfig = {
   version,
 };
 
+function getAndroidStrings({ widgetName, widgetDescription }: typeof english): Record<string, string> {
+  return { widget_name: widgetName, widget_upnext_description: widgetDescription };
+}
+
 const locales: ExpoConfig['locales'] = {};
 for (const [language, strings] of Object.entries(nativeStrings)) {
   locales[language] = {
@@ -31,9 +35,11 @@ for (const [language, strings] of Object.entries(nativeStrings)) {
       NSMicrophoneUsageDescription: strings.microphonePermission,
       NSSpeechRecognitionUsageDescription: strings.speechPermission,
     },
-    android: { widget_name: strings.widgetName, widget_upnext_description: strings.widgetDescription },
+    android: getAndroidStrings(strings),
   };
 }
+// Android before 15 looks up Indonesian under its former code.
+locales.in = { android: getAndroidStrings(nativeStrings.id) };
 
 const iosWidgets = {
   bundleIdentifier: `${APPLICATION_ID}.widgets`,

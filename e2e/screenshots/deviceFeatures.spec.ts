@@ -8,11 +8,14 @@ import {
   setReminder,
 } from '../support/deviceFeatures';
 import { test } from '../support/fixtures';
+import { setDeviceLocale } from '../support/language';
+import { enableLargeText, SMALL_PHONE } from '../support/largeText';
 
 const VOICE_ERROR_CHOICES = {
   'no-speech': 'Stay silent',
   'no-network': 'No network',
   'no-recognizer': 'No recognizer',
+  'no-language': 'Unsupported language',
   busy: 'Microphone busy',
 };
 
@@ -64,11 +67,29 @@ test('Voice entry errors', async ({ device }) => {
   }
 });
 
-for (const [name, lists] of Object.entries({ tasks: SAMPLE_LISTS, empty: [] })) {
+test('Voice entry with large text on a small phone', async ({ createDevice }) => {
+  const device = await createDevice(SMALL_PHONE);
+  await enableLargeText(device);
+  await openVoiceEntry(device);
+  await device.tapButton('No network');
+  await captureScreen(device, 'voice/large-text-error');
+  await device.tapButton('Try again');
+  await device.tapButton('Speak and pause');
+  await captureScreen(device, 'voice/large-text');
+});
+
+const WIDGET_STATES = [
+  { name: 'tasks', lists: SAMPLE_LISTS, languageTag: 'en-US' },
+  { name: 'empty', lists: [], languageTag: 'en-US' },
+  { name: 'arabic', lists: SAMPLE_LISTS, languageTag: 'ar-EG' },
+];
+
+for (const { name, lists, languageTag } of WIDGET_STATES) {
   test(`Widget preview: ${name}`, async ({ device }) => {
     await installClock(device);
+    await setDeviceLocale(device, languageTag);
     await device.launch({ lists });
-    await device.getButton('Settings').waitFor();
+    await device.page.getByRole('heading').first().waitFor();
     await runReconcilers(device);
     await device.page.evaluate(() => window.stepwell.services.widget.showPreview());
     await captureScreen(device, `widget/${name}`);
