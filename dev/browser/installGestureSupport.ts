@@ -5,30 +5,31 @@ const TAP_TOLERANCE = 10;
 /** Makes the browser treat swipes and drags as a phone does. */
 export function installGestureSupport(): void {
   let pressEvent: PointerEvent | undefined;
-  let hasMoved = false;
-  let isLongPress = false;
+  let gesture: 'tap' | 'scroll' | 'swipeOrDrag' = 'tap';
 
   document.addEventListener('pointerdown', (event) => {
     pressEvent = event;
-    hasMoved = false;
-    isLongPress = false;
+    gesture = 'tap';
   });
 
   document.addEventListener('pointermove', (event) => {
-    if (!pressEvent || hasMoved) return;
-    isLongPress = event.timeStamp - pressEvent.timeStamp > LONG_PRESS_DELAY_MS;
-    hasMoved = Math.hypot(event.x - pressEvent.x, event.y - pressEvent.y) > TAP_TOLERANCE;
+    if (!pressEvent || gesture !== 'tap') return;
+    const distanceX = Math.abs(event.x - pressEvent.x);
+    const distanceY = Math.abs(event.y - pressEvent.y);
+    if (Math.max(distanceX, distanceY) <= TAP_TOLERANCE) return;
+    const isLongPress = event.timeStamp - pressEvent.timeStamp > LONG_PRESS_DELAY_MS;
+    gesture = isLongPress || distanceX > distanceY ? 'swipeOrDrag' : 'scroll';
   });
 
-  // After a long press a movement drags the row, so the page must not scroll.
+  // Otherwise a drag scrolls the page, and a swipe starts a fling that swallows the next tap.
   const preventScroll = (event: TouchEvent): void => {
-    if (isLongPress && event.cancelable) event.preventDefault();
+    if (gesture === 'swipeOrDrag' && event.cancelable) event.preventDefault();
   };
   document.addEventListener('touchmove', preventScroll, { passive: false });
 
   // A mouse fires a click at the end of a swipe, which would open the row. A keyboard's click has no `detail`.
   const preventClick = (event: MouseEvent): void => {
-    if (hasMoved && event.detail > 0) event.stopPropagation();
+    if (gesture !== 'tap' && event.detail > 0) event.stopPropagation();
   };
   document.addEventListener('click', preventClick, { capture: true });
 }

@@ -1,4 +1,5 @@
 const STEP_DISTANCE = 20;
+const STEP_DURATION_MS = 10;
 const LONG_PRESS_DURATION_MS = 600;
 
 /** One finger, driven through Chromium's input pipeline. */
@@ -28,9 +29,16 @@ export class Touch {
 
   async moveBy(deltaX, deltaY = 0) {
     const stepCount = Math.ceil(Math.hypot(deltaX, deltaY) / STEP_DISTANCE);
+    const startTimeMs = Date.now();
     for (let step = 0; step < stepCount; step++) {
       this.point = { x: this.point.x + deltaX / stepCount, y: this.point.y + deltaY / stepCount };
-      await this.session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [this.point] });
+      // Explicit timestamps give the finger the same velocity on a slow machine.
+      const timestamp = (startTimeMs + step * STEP_DURATION_MS) / 1000;
+      await this.session.send('Input.dispatchTouchEvent', {
+        type: 'touchMove',
+        touchPoints: [this.point],
+        timestamp,
+      });
     }
   }
 

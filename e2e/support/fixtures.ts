@@ -7,8 +7,11 @@ const BROWSER_ONLY_MESSAGE =
   /BackHandler is not supported on web|`useNativeDriver` is not supported|Failed to load resource|WebSocket connection to/;
 
 export const test = base.extend({
+  /** Matches the console output that a test provokes on purpose. */
+  expectedConsoleMessage: [null, { option: true }],
+
   /** Creates a device with its own storage. Call `launch` on it. Any console error or warning fails the test. */
-  createDevice: async ({ browser }, provide) => {
+  createDevice: async ({ browser, expectedConsoleMessage }, provide) => {
     const contexts = [];
     const consoleMessages = [];
 
@@ -19,7 +22,10 @@ export const test = base.extend({
       page.on('pageerror', (error) => consoleMessages.push(error.stack));
       page.on('console', (message) => {
         const isProblem = ['error', 'warning'].includes(message.type());
-        if (isProblem && !BROWSER_ONLY_MESSAGE.test(message.text())) consoleMessages.push(message.text());
+        const isExpected = [BROWSER_ONLY_MESSAGE, expectedConsoleMessage].some((pattern) =>
+          pattern?.test(message.text()),
+        );
+        if (isProblem && !isExpected) consoleMessages.push(message.text());
       });
       return new Device(page, await context.newCDPSession(page));
     });
