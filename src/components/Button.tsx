@@ -9,7 +9,7 @@ import { Text } from './Text';
 
 export type ButtonVariant = 'primary' | 'outline' | 'tonal' | 'text' | 'danger' | 'dangerText';
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;

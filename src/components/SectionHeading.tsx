@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
+import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
 
 interface SectionHeadingProps {
@@ -22,6 +23,13 @@ export function SectionHeading({ title, children }: SectionHeadingProps): ReactE
   );
 }
 
+/** A text button at the end of a section heading. It does not make the heading taller. */
+export function SectionAction(
+  props: Pick<ButtonProps, 'label' | 'accessibilityLabel' | 'onPress'>,
+): ReactElement {
+  return <Button {...props} variant="text" isCompact style={styles.action} />;
+}
+
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -32,4 +40,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   title: { flex: 1 },
+  action: { marginVertical: -spacing.md, marginEnd: -spacing.lg },
 });

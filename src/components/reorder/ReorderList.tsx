@@ -1,8 +1,18 @@
-import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
+import {
+  cloneElement,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { type ReorderableListProps } from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { useExitingIds } from '@/hooks/useExitingIds';
 import { useReduceMotion } from '@/hooks/useReduceMotion';
@@ -36,6 +46,7 @@ export function ReorderList({
   onReorder,
   header,
   scrollTargetId,
+  refreshControl,
   ...props
 }: ReorderListProps): ReactElement {
   const { t } = useTranslation();
@@ -48,6 +59,7 @@ export function ReorderList({
 
   // Sync can change `ids` during a drag, so the dragged row is tracked by id and not by index.
   const draggedId = useRef<string>(null);
+  const [isDragging, setIsDragging] = useState(false);
   // The rows' callbacks read these through a ref, so a change of `ids` does not re-render every row.
   const latest = useRef({ ids, onReorder });
   useEffect(() => {
@@ -73,10 +85,16 @@ export function ReorderList({
   const handleDragStart = useCallback(
     (id: string) => {
       draggedId.current = id;
+      setIsDragging(true);
       haptics.play('medium');
     },
     [haptics],
   );
+
+  const handleDragEnd = useCallback(() => {
+    'worklet';
+    scheduleOnRN(setIsDragging, false);
+  }, []);
 
   return (
     <ReorderableList
@@ -99,12 +117,18 @@ export function ReorderList({
         <View onLayout={(event) => rowLayout.setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
       }
       getItemLayout={(_data, index) => rowLayout.getRowLayout(renderedIds, index)}
+      onDragEnd={handleDragEnd}
+      // A cancelled drag sends no end event.
+      onTouchStart={() => setIsDragging(false)}
+      // On Android a downward drag would also pull the refresh control.
+      refreshControl={refreshControl && cloneElement(refreshControl, { enabled: !isDragging })}
       panGesture={panGesture}
       cellAnimations={isMotionReduced ? FADED_CELL : LIFTED_CELL}
       shouldUpdateActiveItem
       keyboardShouldPersistTaps="handled"
       initialNumToRender={12}
-      windowSize={7}
+      // Autoscroll must not move the dragged row out of the rendered window.
+      windowSize={isDragging ? 31 : 7}
       {...scrollProps}
       {...props}
     />

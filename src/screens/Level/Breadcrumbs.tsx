@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -19,12 +19,14 @@ import { sizes, spacing, useTheme } from '@/theme';
 // "Lists" is the fourth crumb.
 const MAX_VISIBLE_ANCESTOR_COUNT = 3;
 
+// The hit slop completes each crumb's touch target.
+const CRUMB_SIZE = 32;
+const HIT_SLOP = (sizes.touchTarget - CRUMB_SIZE) / 2;
+
 interface Crumb {
   key: string;
   text: string;
   label: string;
-  /** Only users' titles shrink when the trail is too wide. */
-  canShrink?: boolean;
   onPress: () => void;
 }
 
@@ -43,7 +45,7 @@ export function Breadcrumbs({ nodeId }: { nodeId: string }): ReactElement {
       key: node.id,
       text: isolateText(shortenTitle(title)),
       label: title,
-      canShrink: true,
+
       onPress: () => openLevel(node.id),
     };
   }
@@ -83,32 +85,33 @@ export function Breadcrumbs({ nodeId }: { nodeId: string }): ReactElement {
 
   return (
     <View role="navigation" aria-label={t('level.path')} style={styles.trail}>
-      {crumbs.map(({ key, text, label, canShrink, onPress }, index) => (
-        <Fragment key={key}>
-          {index > 0 && <Icon name="chevron-forward" size="xs" color={color} />}
-          <PressableScale
-            aria-label={label}
-            hitSlop={spacing.sm}
-            onPress={onPress}
-            style={[styles.crumb, canShrink && styles.shrinking]}
-          >
-            <Text variant="detailStrong" color={color} numberOfLines={1} isCentered>
-              {text}
-            </Text>
-          </PressableScale>
-        </Fragment>
+      {crumbs.map(({ key, text, label, onPress }, index) => (
+        <PressableScale
+          key={key}
+          aria-label={label}
+          hitSlop={HIT_SLOP}
+          onPress={onPress}
+          style={styles.crumb}
+        >
+          <Text variant="detailStrong" color={color} numberOfLines={1} style={styles.title}>
+            {text}
+          </Text>
+          {index < crumbs.length - 1 && <Icon name="chevron-forward" size="xs" color={color} />}
+        </PressableScale>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  trail: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginVertical: -spacing.xs },
-  // The hit slop makes up the rest of the touch target's width.
+  trail: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   crumb: {
-    minWidth: sizes.touchTarget - 2 * spacing.sm,
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minWidth: CRUMB_SIZE,
+    maxWidth: '60%',
+    minHeight: CRUMB_SIZE,
   },
-  shrinking: { flexShrink: 1 },
+  title: { flexShrink: 1 },
 });

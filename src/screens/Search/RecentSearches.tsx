@@ -3,16 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ActionRow } from '@/components/ActionRow';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { SectionHeading } from '@/components/SectionHeading';
+import { SectionAction, SectionHeading } from '@/components/SectionHeading';
 import { Separator } from '@/components/Separator';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { useSettingsStore } from '@/hooks/useSettingsStore';
 import { isolateText } from '@/i18n/isolateText';
 import { shortenTitle } from '@/i18n/shortenTitle';
-import { spacing } from '@/theme';
 
 export function RecentSearches({ onSelect }: { onSelect: (query: string) => void }): ReactElement {
   const { t } = useTranslation();
@@ -30,13 +28,11 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
       ) : (
         <>
           <SectionHeading title={t('search.recent')}>
-            <Button
+            <SectionAction
               label={t('search.clearRecent')}
               accessibilityLabel={t('search.clearRecentLabel')}
-              variant="text"
-              isCompact
+
               onPress={() => updateDeviceSettings({ recentSearches: [] })}
-              style={styles.clearButton}
             />
           </SectionHeading>
           <Card>
@@ -59,5 +55,4 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  clearButton: { marginVertical: -spacing.sm, marginEnd: -spacing.lg },
 });

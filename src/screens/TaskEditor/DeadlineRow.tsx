@@ -30,7 +30,7 @@ type PickerMode = PickerProps['mode'];
 interface DeadlineRowProps {
   deadline: Deadline | null;
   error: string | null;
-  onChange: (deadline: Deadline | null) => void;
+  onChange: (deadline: Deadline) => void;
 }
 
 /** The date and the optional time. A press on either opens the system's picker for it. */
@@ -48,7 +48,7 @@ export function DeadlineRow({ deadline, error, onChange }: DeadlineRowProps): Re
     setPickerMode(mode === pickerMode ? null : mode);
   }
 
-  function changeAndClose(newDeadline: Deadline | null): void {
+  function changeAndClose(newDeadline: Deadline): void {
     onChange(newDeadline);
     setPickerMode(null);
   }
@@ -109,16 +109,8 @@ export function DeadlineRow({ deadline, error, onChange }: DeadlineRowProps): Re
           ))}
           {deadline && !deadline.allDay && (
             <ChipButton
-              icon="close"
-              label={t('editor.removeTime')}
+              label={t('editor.allDay')}
               onPress={() => changeAndClose(createDeadline(date, true))}
-            />
-          )}
-          {deadline && (
-            <ChipButton
-              icon="close"
-              label={t('editor.removeDeadline')}
-              onPress={() => changeAndClose(null)}
             />
           )}
         </View>
@@ -136,6 +128,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
   },
   label: {
     flexDirection: 'row',
@@ -146,6 +139,6 @@ const styles = StyleSheet.create({
   },
   buttons: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { paddingHorizontal: spacing.md },
-  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  footer: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
-import { SectionHeading } from '@/components/SectionHeading';
+import { SectionAction, SectionHeading } from '@/components/SectionHeading';
 import { Separator } from '@/components/Separator';
 import { type Deadline, hasDeadline } from '@/domain/deadline';
 import { useSettingsStore } from '@/hooks/useSettingsStore';
@@ -17,15 +17,25 @@ export function DeadlineSection({ form: { values, errors, setValues } }: { form:
   const defaultReminderMin = useSettingsStore((state) => state.settings.defaultReminderMin);
   const deadline = hasDeadline(values) ? values : null;
 
-  function changeDeadline(newDeadline: Deadline | null): void {
-    if (newDeadline === null) setValues({ deadline: null, allDay: false, reminderOffsetMin: null });
-    else if (deadline === null) setValues({ ...newDeadline, reminderOffsetMin: defaultReminderMin });
-    else setValues(newDeadline);
+  function changeDeadline(newDeadline: Deadline): void {
+    setValues(deadline ? newDeadline : { ...newDeadline, reminderOffsetMin: defaultReminderMin });
+  }
+
+  function removeDeadline(): void {
+    setValues({ deadline: null, allDay: false, reminderOffsetMin: null });
   }
 
   return (
     <>
-      <SectionHeading title={t('editor.when')} />
+      <SectionHeading title={t('editor.when')}>
+        {deadline && (
+          <SectionAction
+            label={t('editor.remove')}
+            accessibilityLabel={t('editor.removeDeadline')}
+            onPress={removeDeadline}
+          />
+        )}
+      </SectionHeading>
       <Card>
         <DeadlineRow deadline={deadline} error={errors.deadline} onChange={changeDeadline} />
         {deadline && (
