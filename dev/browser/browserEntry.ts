@@ -7,6 +7,7 @@ import { deviceKeyValueStorage, openDeviceDatabase } from '@/services/storage';
 import { createFakes } from '../fakes';
 import { getDevConfig } from '../getDevConfig';
 import { installGestureSupport } from './installGestureSupport';
+import { installLayoutSupport } from './installLayoutSupport';
 import { showPrompt } from '../prompt/promptStore';
 import { registerDevApp } from '../registerDevApp';
 import { addLists, type ListSeed } from '../sampleData/addLists';
@@ -32,4 +33,5 @@ Object.assign(window, {
 });
 
 installGestureSupport();
+installLayoutSupport();
 registerDevApp(services, { dir: services.layoutDirection.isRtl ? 'rtl' : 'ltr' });

@@ -10,6 +10,8 @@ import Animated, {
 import { durations } from '@/theme';
 
 const UNLIMITED_HEIGHT = 100_000;
+// Removing a collapsed row must still move the rows below it: the drag library learns indexes from layout events.
+const COLLAPSED_HEIGHT = 1;
 
 interface CollapsibleProps {
   isCollapsed: boolean;
@@ -18,12 +20,15 @@ interface CollapsibleProps {
   children: ReactNode;
 }
 
-/** Animates its height to zero while `isCollapsed`, and takes no touch or focus meanwhile. */
+/** Collapses while `isCollapsed`, and takes no touch or focus meanwhile. */
 export function Collapsible({ isCollapsed, onMeasure, children }: CollapsibleProps): ReactElement {
   const contentHeight = useSharedValue(0);
   const expansion = useDerivedValue(() => withTiming(isCollapsed ? 0 : 1, { duration: durations.medium }));
   const heightStyle = useAnimatedStyle(() => ({
-    maxHeight: expansion.get() === 1 ? UNLIMITED_HEIGHT : contentHeight.get() * expansion.get(),
+    maxHeight:
+      expansion.get() === 1
+        ? UNLIMITED_HEIGHT
+        : Math.max(COLLAPSED_HEIGHT, contentHeight.get() * expansion.get()),
   }));
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {

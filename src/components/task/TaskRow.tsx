@@ -25,6 +25,7 @@ interface TaskRowProps extends TaskRowContent, Partial<ReorderRowProps> {
   id: string;
   isFirst: boolean;
   isLast: boolean;
+  hasSeparator?: boolean;
   isHighlighted?: boolean;
   onPress: (taskId: string) => void;
   onEdit: (taskId: string) => void;
@@ -35,6 +36,7 @@ export function TaskRow({
   id,
   isFirst,
   isLast,
+  hasSeparator = !isFirst,
   isHighlighted,
   isDragged,
   moveActions = [],
@@ -75,7 +77,7 @@ export function TaskRow({
         isLast={isLast || isDragged === true}
         style={isDragged && styles.dragged}
       >
-        {!isFirst && <Separator />}
+        {hasSeparator && <Separator />}
         <SwipeRow id={id} leadingAction={toggleAction} trailingAction={deleteAction}>
           <TaskCheckbox node={node} style={styles.checkbox} />
           <PressableRow
