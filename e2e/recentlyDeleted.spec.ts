@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { openSettingsRow } from './support/outline';
+import { deleteRow, openSettingsRow } from './support/outline';
 
 const LISTS = [{ title: 'Thesis', children: ['Intro', { title: 'Chapter 1', children: ['Method', 'Data'] }, 'Summary'] }];
 
@@ -12,8 +12,7 @@ async function restoreFromSettings(device, title) {
 test('a deleted subtree is restored at its position after a restart', async ({ device }) => {
   await device.launch({ lists: LISTS });
   await device.openLevel('Thesis');
-  await device.touch.swipeLeft(device.getRow('Chapter 1'));
-  await expect(device.getRow('Chapter 1')).toBeHidden();
+  await deleteRow(device, 'Chapter 1');
   await device.restart();
 
   await restoreFromSettings(device, 'Chapter 1');
@@ -26,7 +25,7 @@ test('a deleted subtree is restored at its position after a restart', async ({ d
 
 test('a deleted list is restored with its tasks', async ({ device }) => {
   await device.launch({ lists: LISTS });
-  await device.touch.swipeLeft(device.getRow('Thesis'));
+  await deleteRow(device, 'Thesis');
 
   await restoreFromSettings(device, 'Thesis');
 

@@ -1,7 +1,7 @@
 import { SAMPLE_LISTS } from '../../dev/sampleData/sampleLists';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { blockWrites, chooseFile, openSettingsRow, tapOption } from '../support/outline';
+import { blockWrites, chooseFile, deleteRow, openSettingsRow, tapOption } from '../support/outline';
 
 const CAMPING_OUTLINE = `# Camping weekend
 ## Gear
@@ -20,11 +20,11 @@ for (const theme of ['light', 'dark']) {
     await captureScreen(device, `up-next/home-row-${theme}`);
     await device.getRow('Up next').tap();
     await captureScreen(device, `up-next/${theme}`);
-    await device.touch.swipeLeft(device.getRow('Buy ceiling paint'));
+    await deleteRow(device, 'Buy ceiling paint');
     await device.tapButton('Back');
-    await device.touch.swipeLeft(device.getRow('Thesis'));
+    await deleteRow(device, 'Thesis');
     await device.openLevel('New flat');
-    await device.touch.swipeLeft(device.getRow('Kitchen'));
+    await deleteRow(device, 'Kitchen');
     await device.tapButton('Back');
     await openSettingsRow(device, 'Recently deleted');
     await captureScreen(device, `recently-deleted/${theme}`);

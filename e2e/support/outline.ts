@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
 /** Opens a row of Settings, starting from Home. */
@@ -9,6 +10,11 @@ export async function openSettingsRow(device, label) {
 /** Taps the button whose accessible name starts with `label`. */
 export async function tapOption(device, label) {
   await device.page.getByRole('button', { name: new RegExp(`^${label}`) }).tap();
+}
+
+export async function deleteRow(device, title) {
+  await device.touch.swipeLeft(device.getRow(title));
+  await expect(device.getText(title)).toHaveCount(0);
 }
 
 export async function selectLevelAction(device, label) {

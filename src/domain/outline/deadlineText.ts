@@ -2,6 +2,7 @@ import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parse } from 'date-fns/parse';
 import { parseISO } from 'date-fns/parseISO';
+import { toDate } from 'date-fns/toDate';
 
 import { createDeadline, type Deadline, getDeadlineDate, validateDeadline } from '@/domain/deadline';
 
@@ -25,7 +26,8 @@ const TIME_FORMATS = ['H:mm', 'H:mm:ss', 'h:mm a', 'h:mma', 'h:mm:ss a'];
 
 /** Returns the date that `text` means, or undefined if it matches none of `formats` or is ambiguous. */
 function parseUnambiguous(text: string, formats: string[], referenceDate: Date): Date | undefined {
-  const dates = formats.map((format) => parse(text, format, referenceDate)).filter(isValid);
+  // The default for `in` is an arrow function, which date-fns mistakes for a constructor on some Hermes versions.
+  const dates = formats.map((format) => parse(text, format, referenceDate, { in: toDate })).filter(isValid);
   return new Set(dates.map(Number)).size === 1 ? dates[0] : undefined;
 }
 

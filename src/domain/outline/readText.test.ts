@@ -15,6 +15,7 @@ test.each([
   ['underlined headings', 'Trip\n====\n\nPack\n----\nSocks\n\nBook\n----'],
   ['blank lines, empty bullets and rules', '\nTrip\n\n  Pack\n    Socks\n  - \n* * *\n  Book\n\n'],
   ['a byte order mark and CRLF', '\uFEFF# Trip\r\n- Pack\r\n  - Socks\r\n- Book\r\n'],
+  ['an enclosing code fence', '```markdown\n# Trip\n- Pack\n  - Socks\n- Book\n```\n'],
   ['front matter', '---\ntags: travel\n---\n# Trip\n- Pack\n  - Socks\n- Book'],
 ])('reads the structure of text with %s', (_description, text) => {
   expect(parseTitles(text)).toEqual(['Trip', '.Pack', '..Socks', '.Book']);
@@ -32,7 +33,7 @@ test.each([
   expect(parseItems(text)).toMatchObject([{ title: 'Pack', done }]);
 });
 
-test.each(['1.5 kg flour', '-5 degrees', '#urgent', '>100 guests', '[draft] Intro', '\\\\server\\*.txt'])(
+test.each(['1.5 kg flour', '-5 degrees', '#urgent', 'Check name, type, content', '>100 guests', '[draft] Intro', '\\\\server\\*.txt'])(
   'keeps "%s" as the title',
   (text) => {
     expect(parseTitles(text)).toEqual([text]);

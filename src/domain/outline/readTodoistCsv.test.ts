@@ -34,6 +34,10 @@ test.each([
   expect(parseItems(`PRIORITY,CONTENT,TYPE\n${value},Book,task`, FILE_NAME)).toMatchObject([{ priority }]);
 });
 
+test('recognizes pasted CSV by its header', () => {
+  expect(parseTitles(CSV, '')).toEqual(parseTitles(CSV, FILE_NAME));
+});
+
 test('joins the description and note rows into the notes', () => {
   const text = 'TYPE,CONTENT,DESCRIPTION\ntask,Book,"Window seat,\nif free"\nnote,Use the voucher,';
 

@@ -28,7 +28,7 @@ function normalizeColumnName(name: string): string {
 }
 
 /** Finds the row that names the TYPE and CONTENT columns. A spreadsheet may have title rows above it. */
-export function findTodoistHeader(text: string): CsvHeader | null {
+function findHeader(text: string): CsvHeader {
   for (const [lineIndex, line] of text.split('\n', MAX_HEADER_LINE_COUNT).entries()) {
     if (!/content/i.test(line)) continue;
     for (const delimiter of DELIMITERS) {
@@ -36,7 +36,7 @@ export function findTodoistHeader(text: string): CsvHeader | null {
       if (names.includes('TYPE') && names.includes('CONTENT')) return { lineIndex, delimiter };
     }
   }
-  return null;
+  throw new OutlineError('csv_header_missing');
 }
 
 function createRow(columnNames: string[], cells: string[]): Row {
@@ -90,11 +90,8 @@ function addRow(builder: OutlineBuilder, row: Row): void {
   else builder.addWarning('row_skipped');
 }
 
-export function readTodoistCsv(
-  text: string,
-  { lineIndex, delimiter }: CsvHeader,
-  builder: OutlineBuilder,
-): void {
+export function readTodoistCsv(text: string, builder: OutlineBuilder): void {
+  const { lineIndex, delimiter } = findHeader(text);
   const table = text.split('\n').slice(lineIndex).join('\n');
   const { data, errors } = Papa.parse<string[]>(table, {
     delimiter,

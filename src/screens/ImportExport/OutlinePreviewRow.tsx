@@ -15,7 +15,7 @@ import { formatDeadline } from '@/i18n/taskText';
 import { createStyles, sizes, spacing, useTheme } from '@/theme';
 
 // Deeper rows state their depth in a chip, so that their titles keep enough width.
-const MAX_INDENTED_DEPTH = 6;
+const MAX_INDENTED_DEPTH = 5;
 
 interface PreviewRowProps {
   item: OutlineItem;

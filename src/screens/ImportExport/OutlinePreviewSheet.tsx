@@ -9,10 +9,9 @@ import { Text } from '@/components/Text';
 import { createLists, createSubtrees, type Edit } from '@/domain/edits';
 import { flattenNodes } from '@/domain/outline/items';
 import type { Outline } from '@/domain/outline/types';
-import { getNodeTitle } from '@/domain/tree/nodes';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useShowMessage } from '@/hooks/useSnackbar';
-import { useContainingList, useTaskStore } from '@/hooks/useTaskStore';
+import { useContainingList, useNodeTitle } from '@/hooks/useTaskStore';
 import { shortenTitle } from '@/i18n/shortenTitle';
 import { commitInBatches } from '@/store/commitInBatches';
 import { AccentProvider, spacing } from '@/theme';
@@ -37,7 +36,7 @@ export function OutlinePreviewSheet({
   const { t } = useTranslation();
   const { taskStore, services } = useRuntime();
   const showMessage = useShowMessage();
-  const parent = useTaskStore(({ tree }) => tree.getNode(parentNodeId ?? ''));
+  const parentTitle = useNodeTitle(parentNodeId ?? '');
   const list = useContainingList(parentNodeId ?? '');
   const items = useMemo(() => flattenNodes(nodes), [nodes]);
   const [progress, setProgress] = useState<number | null>(null);
@@ -75,8 +74,8 @@ export function OutlinePreviewSheet({
     <AccentProvider color={list?.color ?? null}>
       <Sheet title={t('import.previewTitle')} onDismiss={dismissUnlessAdding} hasCustomBody>
         <Text isSecondary style={styles.destination}>
-          {parent
-            ? t('import.pasteTarget', { title: shortenTitle(getNodeTitle(parent)) })
+          {parentNodeId !== null
+            ? t('import.pasteTarget', { title: shortenTitle(parentTitle) })
             : t('import.newListCount', { count: listCount })}
         </Text>
         <OutlinePreviewList items={items} warnings={warnings} hasListRoots={parentNodeId === null} />

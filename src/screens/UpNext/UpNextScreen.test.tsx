@@ -53,5 +53,5 @@ test('completing the last task of a section removes the section', async () => {
 test('shows an empty state when nothing is due', async () => {
   await renderUpNext({ Home: { Paint: {} } });
 
-  expect(screen.getByText('Nothing due this week')).toBeOnTheScreen();
+  expect(screen.getByText('Nothing due soon')).toBeOnTheScreen();
 });

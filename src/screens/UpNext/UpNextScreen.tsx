@@ -49,7 +49,6 @@ const UpNextTaskRow = memo(function UpNextTaskRow({
   const openTaskEditor = useTaskEditor();
 
   return (
-    <View style={isLast && styles.sectionEnd}>
       <TaskRow
         id={id}
         path={path}
@@ -58,7 +57,6 @@ const UpNextTaskRow = memo(function UpNextTaskRow({
         onPress={revealTask}
         onEdit={openTaskEditor}
       />
-    </View>
   );
 });
 
@@ -83,7 +81,7 @@ export function UpNextScreen(): ReactElement {
         keyExtractor={(id) => id}
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, { paddingBottom }]}
-        ListHeaderComponent={<ScreenTitle title={t('upNext.title')} />}
+        ListHeaderComponent={<View style={styles.title}><ScreenTitle title={t('upNext.title')} /></View>}
         ListEmptyComponent={
           <EmptyState icon="sunny-outline" title={t('upNext.emptyTitle')} message={t('upNext.emptyMessage')}>
             <Button label={t('upNext.backToLists')} variant="tonal" onPress={navigation.goBack} />
@@ -99,5 +97,6 @@ export function UpNextScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  sectionEnd: { paddingBottom: spacing.md },
+  // The first section brings its own top margin.
+  title: { marginBottom: -spacing.md },
 });

@@ -26,5 +26,5 @@ export function UpNextSectionHeader({ section }: { section: UpNextSection }): Re
 }
 
 const styles = StyleSheet.create({
-  strip: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  strip: { marginTop: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });
