@@ -60,7 +60,10 @@ test('one list exports as Markdown', async ({ device }) => {
   await device.tapButton('Export one list');
   await device.tapButton('Trip');
 
-  expect(await downloadExport(device, 'Markdown')).toEqual({ name: 'Trip.md', text: '# Trip\n\n- [ ] Pack\n' });
+  expect(await downloadExport(device, 'Markdown')).toEqual({
+    name: 'Trip.md',
+    text: '# Trip\n\n- [ ] Pack\n',
+  });
 });
 
 test('an OPML backup restores all lists on another device', async ({ device, createDevice }) => {

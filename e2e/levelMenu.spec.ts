@@ -1,7 +1,10 @@
 import { expect, test } from './support/fixtures';
 import { selectLevelAction } from './support/outline';
 
-const PACKING = { title: 'Packing', children: ['Socks', { title: 'Passport', done: true }, 'Hat', 'Charger'] };
+const PACKING = {
+  title: 'Packing',
+  children: ['Socks', { title: 'Passport', done: true }, 'Hat', 'Charger'],
+};
 
 test.beforeEach(async ({ device }) => {
   await device.launch({ lists: [{ title: 'Trip', children: [PACKING] }] });

@@ -1,7 +1,9 @@
 import { expect, test } from './support/fixtures';
 import { deleteRow, openSettingsRow } from './support/outline';
 
-const LISTS = [{ title: 'Thesis', children: ['Intro', { title: 'Chapter 1', children: ['Method', 'Data'] }, 'Summary'] }];
+const LISTS = [
+  { title: 'Thesis', children: ['Intro', { title: 'Chapter 1', children: ['Method', 'Data'] }, 'Summary'] },
+];
 
 async function restoreFromSettings(device, title) {
   await openSettingsRow(device, 'Recently deleted');

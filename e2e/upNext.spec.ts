@@ -5,7 +5,13 @@ const LISTS = [
     title: 'Thesis',
     children: [
       'Write the abstract',
-      { title: 'Chapter 3', children: [{ title: 'Rerun survey', due: { dayOffset: -2 } }, { title: 'Method', done: true }] },
+      {
+        title: 'Chapter 3',
+        children: [
+          { title: 'Rerun survey', due: { dayOffset: -2 } },
+          { title: 'Method', done: true },
+        ],
+      },
     ],
   },
   { title: 'Trip', children: [{ title: 'Pack', due: { dayOffset: 3 } }] },

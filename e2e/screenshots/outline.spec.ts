@@ -1,6 +1,7 @@
 import { SAMPLE_LISTS } from '../../dev/sampleData/sampleLists';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { enableLargeText, SMALL_PHONE } from '../support/largeText';
 import { blockWrites, chooseFile, deleteRow, openSettingsRow, tapOption } from '../support/outline';
 
 const CAMPING_OUTLINE = `# Camping weekend
@@ -72,7 +73,7 @@ for (const theme of ['light', 'dark']) {
 }
 
 test('a deep outline with long titles on a narrow screen', async ({ createDevice }) => {
-  const device = await createDevice({ viewport: { width: 320, height: 640 } });
+  const device = await createDevice(SMALL_PHONE);
   const lines = Array.from({ length: 9 }, (_, depth) => `${'\t'.repeat(depth)}Step ${depth + 1}`);
   await device.launch({ lists: SAMPLE_LISTS });
   await captureScreen(device, 'up-next/home-row-narrow');
@@ -80,4 +81,22 @@ test('a deep outline with long titles on a narrow screen', async ({ createDevice
   await device.getTextbox('New task').fill(`${lines.join('\n')} ${'with a long title '.repeat(40)}`);
   await device.getText('Level 9').scrollIntoViewIfNeeded();
   await captureScreen(device, 'import-export/paste-narrow');
+});
+
+test('the largest text on a small phone', async ({ createDevice }) => {
+  const device = await createDevice(SMALL_PHONE);
+  await enableLargeText(device);
+  await device.launch({ lists: SAMPLE_LISTS });
+  await captureScreen(device, 'up-next/home-row-large-text');
+  await device.getRow('Up next').tap();
+  await captureScreen(device, 'up-next/large-text');
+  await deleteRow(device, 'Order worktop');
+  await device.restart();
+  await openSettingsRow(device, 'Recently deleted');
+  await captureScreen(device, 'recently-deleted/large-text');
+  await device.tapButton('Back');
+  await device.tapButton('Import and export');
+  await captureScreen(device, 'import-export/large-text');
+  await chooseFile(device, 'camping.md', CAMPING_OUTLINE);
+  await captureScreen(device, 'import-export/preview-large-text');
 });

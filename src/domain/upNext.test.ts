@@ -18,7 +18,9 @@ test.each([
   ['in 7 days', new Date(2027, 11, 22), true, ['upcoming']],
   ['in 8 days', new Date(2027, 11, 23), false, []],
 ])('assigns the section of a nested task due %s', (_description, date, allDay, expectedSections) => {
-  expect(getNonEmptySections({ Paint: { Sand: { $: createDeadline(date, allDay) } } })).toEqual(expectedSections);
+  expect(getNonEmptySections({ Paint: { Sand: { $: createDeadline(date, allDay) } } })).toEqual(
+    expectedSections,
+  );
 });
 
 test('omits a completed task', () => {
@@ -26,5 +28,7 @@ test('omits a completed task', () => {
 });
 
 test('omits a task below a deleted parent', () => {
-  expect(getNonEmptySections({ Paint: { $: { deleted: true }, Sand: { $: createDeadline(NOW, true) } } })).toEqual([]);
+  expect(
+    getNonEmptySections({ Paint: { $: { deleted: true }, Sand: { $: createDeadline(NOW, true) } } }),
+  ).toEqual([]);
 });

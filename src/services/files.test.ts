@@ -20,7 +20,10 @@ test('returns null when the picker is cancelled', async () => {
 test('returns the name, size and bytes of the picked file', async () => {
   const cachedFile = new File(Paths.cache, 'picked');
   cachedFile.write('Pack');
-  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ name: 'Trip.txt', uri: cachedFile.uri }] });
+  getDocumentAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ name: 'Trip.txt', uri: cachedFile.uri }],
+  });
 
   const file = await createFiles().pickFile();
 

@@ -12,10 +12,14 @@ async function importList() {
   const { taskStore } = await storage.openStores();
   const children = Array.from({ length: TASK_COUNT }, () => ({ title: 'Step' }));
   const onProgress = jest.fn();
-  const undo = await commitInBatches(taskStore, (context) => createLists(context, [{ title: 'Trip', children }]), {
-    createId: randomUUID,
-    onProgress,
-  });
+  const undo = await commitInBatches(
+    taskStore,
+    (context) => createLists(context, [{ title: 'Trip', children }]),
+    {
+      createId: randomUUID,
+      onProgress,
+    },
+  );
   return { storage, tree: taskStore.getState().tree, onProgress, undo };
 }
 

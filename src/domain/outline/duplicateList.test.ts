@@ -5,7 +5,9 @@ import { duplicateList } from './duplicateList';
 import { getSubtreeItems } from './items';
 
 function duplicateTrip() {
-  const tree = buildTree({ Trip: { $: { color: 'amber', shared: true }, Pack: { Socks: { $: { done: true } } } } });
+  const tree = buildTree({
+    Trip: { $: { color: 'amber', shared: true }, Pack: { Socks: { $: { done: true } } } },
+  });
   const { changes } = applyEdit(tree, (context) => duplicateList(context, { listId: 'Trip', title: 'Copy' }));
   return { tree, copyId: changes[0].entityId };
 }

@@ -13,7 +13,23 @@ import { formatPlainText } from './formatText';
 import { parseListsFile } from './importFile';
 import { getSubtreeItems, nestItems } from './items';
 
-const SYNTAX_LIKE_TEXTS = ['# x', 'x #', '[x] y', '- z', '> q', '<b>', 'a & b', '&amp;', '"q"', 'a\\*b', '```', 'x <!-- level 3 -->', 'x due:2027-07-20', 'x 📅 2027-07-20', 'a,type,content'];
+const SYNTAX_LIKE_TEXTS = [
+  '# x',
+  'x #',
+  '[x] y',
+  '- z',
+  '> q',
+  '<b>',
+  'a & b',
+  '&amp;',
+  '"q"',
+  'a\\*b',
+  '```',
+  'x <!-- level 3 -->',
+  'x due:2027-07-20',
+  'x 📅 2027-07-20',
+  'a,type,content',
+];
 
 function createTree(lists) {
   const tree = buildTree({});
@@ -39,7 +55,13 @@ function getItemsWithoutIds(tree) {
 
 test('an OPML export imports as the same tree', () => {
   const text = fc
-    .array(fc.oneof(fc.string({ unit: 'binary' }), fc.string(), fc.constantFrom('\r\n', '\t', '\f', ...SYNTAX_LIKE_TEXTS)))
+    .array(
+      fc.oneof(
+        fc.string({ unit: 'binary' }),
+        fc.string(),
+        fc.constantFrom('\r\n', '\t', '\f', ...SYNTAX_LIKE_TEXTS),
+      ),
+    )
     .map((parts) => parts.join(''));
   const title = text.filter((value) => validateTitle(value) === null);
   const color = fc.constantFrom(null, ...PALETTE_KEYS);
@@ -85,7 +107,10 @@ describe.each(['opml', 'markdown'])('%s', (format) => {
 });
 
 describe('a list with details', () => {
-  const pack = { $: { notes: 'Light', ...createDeadline(new Date(2027, 6, 20, 9, 30), false) }, Socks: { $: { done: true } } };
+  const pack = {
+    $: { notes: 'Light', ...createDeadline(new Date(2027, 6, 20, 9, 30), false) },
+    Socks: { $: { done: true } },
+  };
   const tree = buildTree({ Trip: { 'Pack *all*': pack, Old: { $: { deleted: true } } } });
 
   test('exports as a Markdown checklist', () => {

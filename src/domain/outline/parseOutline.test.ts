@@ -18,7 +18,9 @@ test('moves the end of a long title into the notes, with a warning', () => {
 });
 
 test('splits a long title between words', () => {
-  expect(parseItems(`${'a'.repeat(495)} overflow`)).toMatchObject([{ title: 'a'.repeat(495), notes: 'overflow' }]);
+  expect(parseItems(`${'a'.repeat(495)} overflow`)).toMatchObject([
+    { title: 'a'.repeat(495), notes: 'overflow' },
+  ]);
 });
 
 test('continues long notes in a subtask, with a warning', () => {
@@ -46,8 +48,13 @@ test.each([
 });
 
 test('turns arbitrary text into valid tasks or an OutlineError', () => {
-  const syntax = '\n|\r|\t| |- |# |> |[x] |---|```|\\|"|,|;|due:|2027-07-20|task,|note,|<outline text="|"/>|">|</outline>|&#0;|&lt;b&gt;';
-  const token = fc.oneof(fc.constantFrom(...syntax.split('|')), fc.string({ unit: 'binary' }), fc.constant('\u200B'.repeat(600)));
+  const syntax =
+    '\n|\r|\t| |- |# |> |[x] |---|```|\\|"|,|;|due:|2027-07-20|task,|note,|<outline text="|"/>|">|</outline>|&#0;|&lt;b&gt;';
+  const token = fc.oneof(
+    fc.constantFrom(...syntax.split('|')),
+    fc.string({ unit: 'binary' }),
+    fc.constant('\u200B'.repeat(600)),
+  );
   const wrapper = fc.constantFrom(['', ''], ['TYPE,CONTENT,INDENT,DATE\n', ''], ['<opml>', '</opml>']);
 
   fc.assert(

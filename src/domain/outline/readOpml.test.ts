@@ -16,7 +16,10 @@ test.each([
   ['_note="Light&#10;No boots"', { notes: 'Light\nNo boots' }],
   ['url="https://example.com"', { notes: 'https://example.com' }],
   ['due="next week"', { notes: 'next week' }],
-  ['_priority="urgent" _color="red" _reminder="-5"', { priority: undefined, color: undefined, reminderOffsetMin: undefined }],
+  [
+    '_priority="urgent" _color="red" _reminder="-5"',
+    { priority: undefined, color: undefined, reminderOffsetMin: undefined },
+  ],
 ])('reads %s', (attributes, expectedFields) => {
   expect(parseItems(createOpml(`<outline text="Pack" ${attributes} />`))).toMatchObject([expectedFields]);
 });

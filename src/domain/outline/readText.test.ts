@@ -33,12 +33,17 @@ test.each([
   expect(parseItems(text)).toMatchObject([{ title: 'Pack', done }]);
 });
 
-test.each(['1.5 kg flour', '-5 degrees', '#urgent', 'Check name, type, content', '>100 guests', '[draft] Intro', '\\\\server\\*.txt'])(
-  'keeps "%s" as the title',
-  (text) => {
-    expect(parseTitles(text)).toEqual([text]);
-  },
-);
+test.each([
+  '1.5 kg flour',
+  '-5 degrees',
+  '#urgent',
+  'Check name, type, content',
+  '>100 guests',
+  '[draft] Intro',
+  '\\\\server\\*.txt',
+])('keeps "%s" as the title', (text) => {
+  expect(parseTitles(text)).toEqual([text]);
+});
 
 test.each([
   ['a quote', '- Pack\n  > Light\n  > No boots'],
@@ -66,7 +71,9 @@ test('moves an unreadable date into the notes, with a warning', () => {
 });
 
 test('warns that front matter is skipped', () => {
-  expect(parseOutline('---\ntags: travel\n---\nPack', '').warnings).toEqual([{ code: 'front_matter_skipped', count: 1 }]);
+  expect(parseOutline('---\ntags: travel\n---\nPack', '').warnings).toEqual([
+    { code: 'front_matter_skipped', count: 1 },
+  ]);
 });
 
 test('does not take tasks between two rules for front matter', () => {

@@ -47,7 +47,9 @@ test('joins the description and note rows into the notes', () => {
 test('prefers DEADLINE to DATE, and keeps DATE in the notes', () => {
   const text = 'TYPE,CONTENT,DATE,DEADLINE\ntask,Book,2027-07-01,2027-07-20';
 
-  expect(parseItems(text, FILE_NAME)).toMatchObject([{ deadline: '2027-07-20T00:00:00.000Z', notes: 'DATE: 2027-07-01' }]);
+  expect(parseItems(text, FILE_NAME)).toMatchObject([
+    { deadline: '2027-07-20T00:00:00.000Z', notes: 'DATE: 2027-07-01' },
+  ]);
 });
 
 test.each([

@@ -86,7 +86,8 @@ function addRow(builder: OutlineBuilder, row: Row): void {
   if (type === 'meta' || isRepeatedHeader) return;
 
   if (type === 'note') builder.appendNote(row.get('CONTENT') ?? '');
-  else if (type === 'task' || type === 'section' || row.has('CONTENT')) addItemRow(builder, row, type === 'section');
+  else if (type === 'task' || type === 'section' || row.has('CONTENT'))
+    addItemRow(builder, row, type === 'section');
   else builder.addWarning('row_skipped');
 }
 

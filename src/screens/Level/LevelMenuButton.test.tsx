@@ -4,7 +4,9 @@ import { press, renderApp } from '@test/renderApp';
 import { getTaskTitles, openLevel, queryRow } from '@test/rows';
 
 async function renderMenu(...path) {
-  const app = await renderApp({ tree: { Trip: { Pack: { Socks: { $: { done: true } }, Hat: {} }, Book: {} } } });
+  const app = await renderApp({
+    tree: { Trip: { Pack: { Socks: { $: { done: true } }, Hat: {} }, Book: {} } },
+  });
   await openLevel(...path);
   await press('More actions');
   return app;
@@ -63,5 +65,7 @@ test('Export list exports the list that contains the level', async () => {
   await press('Export list');
   await press(/^OPML/);
 
-  expect(services.files.sharedFiles).toMatchObject([{ name: 'Trip.opml', text: expect.stringContaining('Book') }]);
+  expect(services.files.sharedFiles).toMatchObject([
+    { name: 'Trip.opml', text: expect.stringContaining('Book') },
+  ]);
 });

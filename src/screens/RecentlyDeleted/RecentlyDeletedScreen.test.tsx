@@ -29,7 +29,8 @@ async function renderRecentlyDeleted(ageDaysById) {
 test('shows the path, size and days left of a deleted subtree', async () => {
   await renderRecentlyDeleted({ Paint: 2 });
 
-  for (const text of ['Home › Kitchen', '2 subtasks', '28 days left']) expect(screen.getByText(text)).toBeOnTheScreen();
+  for (const text of ['Home › Kitchen', '2 subtasks', '28 days left'])
+    expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
 test('omits what was deleted 30 days ago', async () => {

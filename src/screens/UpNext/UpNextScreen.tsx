@@ -49,14 +49,14 @@ const UpNextTaskRow = memo(function UpNextTaskRow({
   const openTaskEditor = useTaskEditor();
 
   return (
-      <TaskRow
-        id={id}
-        path={path}
-        isFirst={false}
-        isLast={isLast}
-        onPress={revealTask}
-        onEdit={openTaskEditor}
-      />
+    <TaskRow
+      id={id}
+      path={path}
+      isFirst={false}
+      isLast={isLast}
+      onPress={revealTask}
+      onEdit={openTaskEditor}
+    />
   );
 });
 
@@ -81,7 +81,11 @@ export function UpNextScreen(): ReactElement {
         keyExtractor={(id) => id}
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, { paddingBottom }]}
-        ListHeaderComponent={<View style={styles.title}><ScreenTitle title={t('upNext.title')} /></View>}
+        ListHeaderComponent={
+          <View style={styles.title}>
+            <ScreenTitle title={t('upNext.title')} />
+          </View>
+        }
         ListEmptyComponent={
           <EmptyState icon="sunny-outline" title={t('upNext.emptyTitle')} message={t('upNext.emptyMessage')}>
             <Button label={t('upNext.backToLists')} variant="tonal" onPress={navigation.goBack} />
