@@ -1,0 +1,80 @@
+import { createBilling } from './billing';
+import { getStoreBillingModule } from '../../modules/store-billing';
+
+jest.mock('../../modules/store-billing');
+
+const YEARLY_ID = 'stepwell.premium.yearly';
+const ACCOUNT_ID = '0b9f6c1e-52aa-4d0c-9f3b-7a1de2c4b8f0';
+const NATIVE_TRANSACTION = { id: '2000001', jws: 'signed', appAccountToken: ACCOUNT_ID.toUpperCase() };
+const TRANSACTION = { id: '2000001', receipt: 'signed', accountId: ACCOUNT_ID };
+
+function createBillingWith(nativeModule) {
+  getStoreBillingModule.mockReturnValue(nativeModule);
+  return createBilling();
+}
+
+const rejectWithCode = (code) => () => Promise.reject(Object.assign(new Error(code), { code }));
+
+test('reports that the store is unavailable where the module is absent', async () => {
+  const billing = createBillingWith(null);
+
+  expect(await billing.getPlans()).toEqual([]);
+  expect(await billing.purchase(YEARLY_ID, ACCOUNT_ID)).toEqual({ status: 'unavailable' });
+  expect(await billing.restore()).toEqual({ status: 'unavailable' });
+});
+
+test('lists the yearly plan first', async () => {
+  const monthly = { id: 'stepwell.premium.monthly', price: 3, currencyCode: 'EUR', displayPrice: '3 €' };
+  const yearly = { id: YEARLY_ID, price: 20, currencyCode: 'EUR', displayPrice: '20 €' };
+  const billing = createBillingWith({ getProducts: async () => [monthly, yearly] });
+
+  expect(await billing.getPlans()).toEqual([
+    { ...yearly, period: 'yearly' },
+    { ...monthly, period: 'monthly' },
+  ]);
+});
+
+test('has no plans when the product request fails', async () => {
+  expect(await createBillingWith({ getProducts: rejectWithCode('ERR_STORE') }).getPlans()).toEqual([]);
+});
+
+test('purchases with the account id as the account token', async () => {
+  const purchaseProduct = jest.fn(async () => ({ status: 'success', transaction: NATIVE_TRANSACTION }));
+
+  const result = await createBillingWith({ purchaseProduct }).purchase(YEARLY_ID, ACCOUNT_ID);
+
+  expect(purchaseProduct).toHaveBeenCalledWith(YEARLY_ID, ACCOUNT_ID);
+  expect(result).toEqual({ status: 'purchased', transaction: TRANSACTION });
+});
+
+test.each([
+  ['ERR_USER_CANCELLED', 'cancelled'],
+  ['ERR_PURCHASE', 'declined'],
+  ['ERR_STORE', 'failed'],
+])('reports the purchase error %s as %s', async (code, status) => {
+  const billing = createBillingWith({ purchaseProduct: rejectWithCode(code) });
+
+  expect(await billing.purchase(YEARLY_ID, ACCOUNT_ID)).toEqual({ status });
+});
+
+test('restores the latest transaction of each purchased plan', async () => {
+  const billing = createBillingWith({
+    syncTransactions: async () => {},
+    getLatestTransaction: async (productId) => (productId === YEARLY_ID ? NATIVE_TRANSACTION : null),
+  });
+
+  expect(await billing.restore()).toEqual({ status: 'restored', transactions: [TRANSACTION] });
+});
+
+test('delivers unfinished and later transactions to a subscriber', async () => {
+  const addListener = jest.fn();
+  const unfinishedTransactions = Promise.resolve([NATIVE_TRANSACTION]);
+  const listener = jest.fn();
+  createBillingWith({ addListener, getUnfinishedTransactions: () => unfinishedTransactions }).subscribe(listener);
+
+  await unfinishedTransactions;
+  const [, emitTransaction] = addListener.mock.lastCall;
+  emitTransaction({ id: '2000002', jws: 'offer-code' });
+
+  expect(listener.mock.calls).toEqual([[TRANSACTION], [{ id: '2000002', receipt: 'offer-code', accountId: null }]]);
+});

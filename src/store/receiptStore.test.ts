@@ -1,0 +1,107 @@
+import { createErrorResponse, withholdResponse } from '@test/fakeNetwork';
+import { flushPromises, startPremiumDevice } from '@test/premiumDevice';
+
+const VERIFY_ROUTE = 'POST /entitlement/verify';
+
+const getSubscription = ({ billing }) => billing.getStoreAccount().subscription;
+
+async function purchaseDuringServerFailure() {
+  const device = await startPremiumDevice();
+  device.network.setRoute(VERIFY_ROUTE, createErrorResponse(500));
+  await device.purchasePlan();
+  return device;
+}
+
+test('stores the receipt before it sends it', async () => {
+  const device = await startPremiumDevice();
+  let storedText;
+  device.network.setRoute(VERIFY_ROUTE, () => {
+    storedText = [...device.storage.values.values()].join();
+    return createErrorResponse(500);
+  });
+
+  await device.purchasePlan();
+
+  expect(storedText).toContain(getSubscription(device).transaction.receipt);
+});
+
+test('leaves the transaction unfinished until the server answers', async () => {
+  const device = await purchaseDuringServerFailure();
+  expect(getSubscription(device).isFinished).toBe(false);
+
+  device.network.restoreRoute(VERIFY_ROUTE);
+  await jest.advanceTimersByTimeAsync(2_000);
+
+  expect(getSubscription(device).isFinished).toBe(true);
+});
+
+test('retries after 2, 4 and 8 seconds', async () => {
+  const device = await purchaseDuringServerFailure();
+
+  await jest.advanceTimersByTimeAsync(14_000);
+
+  expect(device.network.getRequests(VERIFY_ROUTE)).toHaveLength(4);
+});
+
+test('does not retry a receipt that the server has rejected', async () => {
+  const device = await startPremiumDevice();
+  device.network.setRoute(VERIFY_ROUTE, createErrorResponse(409, 'receipt_in_use'));
+
+  await device.purchasePlan();
+  await jest.advanceTimersByTimeAsync(600_000);
+
+  expect(device.network.getRequests(VERIFY_ROUTE)).toHaveLength(1);
+});
+
+test('sends the stored receipt after a kill during verification, without help from the store', async () => {
+  const device = await startPremiumDevice();
+  device.network.setRoute(VERIFY_ROUTE, withholdResponse);
+  void device.purchasePlan();
+  await flushPromises();
+  device.billing.setStoreAccount({ subscription: null });
+  device.network.restoreRoute(VERIFY_ROUTE);
+
+  await device.restart();
+
+  expect(device.isPremium()).toBe(true);
+});
+
+test('verifies the receipt although the disk is full', async () => {
+  const device = await startPremiumDevice();
+  device.storage.failWrites('keyValueStorage');
+
+  expect(await device.purchasePlan()).toBe('purchased');
+});
+
+test('sends a stored receipt only for the account that paid', async () => {
+  const device = await purchaseDuringServerFailure();
+  device.network.restoreRoute(VERIFY_ROUTE);
+
+  await device.switchAccount('test-sam');
+  await jest.advanceTimersByTimeAsync(600_000);
+  expect(device.network.getRequests(VERIFY_ROUTE)).toHaveLength(1);
+
+  await device.switchAccount('test-alex');
+  expect(device.isPremium()).toBe(true);
+});
+
+test('does not let another account restore a receipt that awaits verification', async () => {
+  const device = await purchaseDuringServerFailure();
+  device.network.restoreRoute(VERIFY_ROUTE);
+  await device.switchAccount('test-sam');
+
+  expect(await device.restorePurchases()).toBe('otherAccount');
+});
+
+test('credits a purchase that is approved later to the account that started it', async () => {
+  const device = await startPremiumDevice();
+  await device.purchasePlan('Ask to Buy');
+  await device.switchAccount('test-sam');
+
+  device.billing.approvePurchase();
+  await flushPromises();
+  expect(device.network.getRequests(VERIFY_ROUTE)).toEqual([]);
+
+  await device.switchAccount('test-alex');
+  expect(device.isPremium()).toBe(true);
+});
