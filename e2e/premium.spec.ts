@@ -18,7 +18,9 @@ const lists = [
   { title: 'Thesis', children: ['Survey'] },
 ];
 
-test('acceptance 09: sharing a second list opens the Paywall, and continues after a purchase', async ({ device }) => {
+test('acceptance 09: sharing a second list opens the Paywall, and continues after a purchase', async ({
+  device,
+}) => {
   await launchSignedIn(device, 'Alex', { lists });
   await openSharedList(device, 'New flat');
   await device.tapButton('Share this list');
@@ -36,7 +38,10 @@ test('acceptance 09: sharing a second list opens the Paywall, and continues afte
   await expect(device.getButton('Send invite')).toBeVisible();
 });
 
-test('acceptance 09: joining a second list opens the Paywall, and continues after a restore', async ({ device, createDevice }) => {
+test('acceptance 09: joining a second list opens the Paywall, and continues after a restore', async ({
+  device,
+  createDevice,
+}) => {
   const owner = await launchSignedIn(await createDevice(), 'Mina', { lists: [lists[1]] });
   await launchSignedIn(device, 'Alex', { lists: [lists[0]] });
   await createInvite(device, 'New flat');
@@ -49,7 +54,10 @@ test('acceptance 09: joining a second list opens the Paywall, and continues afte
   await expect(device.getRow('Survey')).toBeVisible();
 });
 
-test('acceptance 10: Restore on a new device removes the ad and unlocks voice entry', async ({ device: oldDevice, createDevice }) => {
+test('acceptance 10: Restore on a new device removes the ad and unlocks voice entry', async ({
+  device: oldDevice,
+  createDevice,
+}) => {
   const idToken = createIdToken();
   await oldDevice.launch({ lists });
   await signIn(oldDevice, idToken);
@@ -75,7 +83,8 @@ test('acceptance 10: Restore on a new device removes the ad and unlocks voice en
   await expect(getAdBanner(device)).toBeHidden();
   await device.openLevel('New flat');
   await device.tapButton('Add by voice');
-  await expect(device.page.getByRole('dialog', { name: 'Voice entry' })).toBeVisible();
+  await device.tapButton('Allow');
+  await expect(device.getHeading('Listening…')).toBeVisible();
 });
 
 test('a purchase removes the ad on the account’s other device', async ({ device, createDevice }) => {

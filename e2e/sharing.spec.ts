@@ -74,9 +74,13 @@ test('a removed member is told, and keeps the task that they added offline', asy
   await expect(editor.getRow('New flat')).toBeHidden();
 });
 
-test('leaving a list from the Paywall lets the blocked code work without retyping it', async ({ createDevice }) => {
+test('leaving a list from the Paywall lets the blocked code work without retyping it', async ({
+  createDevice,
+}) => {
   const { editor } = await launchMembers(createDevice);
-  const otherOwner = await launchSignedIn(await createDevice(), 'Jonas', { lists: [{ title: 'Trip', children: ['Pack'] }] });
+  const otherOwner = await launchSignedIn(await createDevice(), 'Jonas', {
+    lists: [{ title: 'Trip', children: ['Pack'] }],
+  });
   await editor.tapButton('Back');
   await submitInviteCode(editor, await createInvite(otherOwner, 'Trip'));
 

@@ -44,7 +44,10 @@ export async function startPremiumDevice(serverEntitlement) {
     async restart() {
       stopFunctions.forEach((stop) => stop());
       const { database, keyValueStorage } = storage.connect();
-      Object.assign(device, await openCoreStores({ ...services, keyValueStorage, openDatabase: async () => database }));
+      Object.assign(
+        device,
+        await openCoreStores({ ...services, keyValueStorage, openDatabase: async () => database }),
+      );
       Object.assign(device, await openAccountStores({ ...device }));
       Object.assign(device, await openPremiumStores(device));
       stopFunctions = [startSync(device), startPremium({ ...device })];

@@ -61,6 +61,10 @@ for (const theme of ['light', 'dark']) {
     await captureState(device, 'ad-banner', 'No ads, voice entry, more sharing');
     await getAdBanner(device).tap();
     await captureState(device, 'plans-signed-out', 'You’ll sign in before you pay.');
+    await device.tapButton('Close');
+    await device.openLevel('Thesis');
+    await device.tapButton('Add by voice');
+    await captureState(device, 'voice', 'Voice entry is part of Premium.');
     await goOffline(device);
     await captureState(device, 'plans-offline', 'Connect to subscribe.');
     await stubStore(device, 'getPlans', []);
@@ -75,7 +79,7 @@ for (const theme of ['light', 'dark']) {
     await launchSignedIn(device, 'Alex', launchOptions);
     for (const [method, button, expectedText] of [
       ['purchase', 'Subscribe for $19.99 a year', 'Waiting for the store…'],
-      ['restore', 'Restore purchases', 'Looking for your purchases'],
+      ['restore', 'Restore purchases', 'Restoring purchases'],
     ]) {
       await getAdBanner(device).tap();
       await stubStore(device, method);
@@ -121,7 +125,9 @@ for (const theme of ['light', 'dark']) {
     await device.tapButton('Done');
     await goOnline(device);
 
-    await device.page.evaluate(async () => (await window.stepwell.getRuntime()).accountStore.getState().signOut());
+    await device.page.evaluate(async () =>
+      (await window.stepwell.getRuntime()).accountStore.getState().signOut(),
+    );
     await signIn(device, createIdToken('Sam'));
     await restorePurchases(device);
     await captureState(device, 'restore-other-account', 'It’s on another account');

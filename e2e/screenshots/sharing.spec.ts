@@ -2,6 +2,7 @@ import { SAMPLE_LISTS } from '../../dev/sampleData/sampleLists';
 import { goOffline, signIn } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { enableLargeText, SMALL_PHONE } from '../support/largeText';
 import {
   createInvite,
   delayRequests,
@@ -9,6 +10,7 @@ import {
   launchSignedIn,
   openSharedList,
   submitInviteCode,
+  subscribeYearly,
 } from '../support/premium';
 
 for (const theme of ['light', 'dark']) {
@@ -77,3 +79,31 @@ for (const theme of ['light', 'dark']) {
     await captureState(device, 'join-offline', 'Connect and try again.');
   });
 }
+
+test('sharing and the Paywall with large text on a small phone', async ({ createDevice }) => {
+  const device = await createDevice(SMALL_PHONE);
+  await enableLargeText(device);
+  await launchSignedIn(device, 'Alex', { lists: SAMPLE_LISTS });
+  const editor = await launchSignedIn(await createDevice(), 'Maximiliane');
+  await submitInviteCode(editor, await createInvite(device, 'New flat'));
+
+  await submitInviteCode(device, 'WMWM WMWM');
+  await expect(device.getText('Invite not valid')).toBeVisible();
+  await captureScreen(device, 'sharing-large-text/join');
+  await device.tapButton('Cancel');
+  await openSharedList(device, 'Thesis');
+  await device.tapButton('Share this list');
+  await expect(device.getHeading('Share “Thesis” too')).toBeVisible();
+  await captureScreen(device, 'sharing-large-text/paywall');
+  await device.tapButton('Manage “New flat”');
+  await expect(device.getButton('Copy')).toBeVisible();
+  await captureScreen(device, 'sharing-large-text/invite');
+  await device.getButton('Stop sharing').scrollIntoViewIfNeeded();
+  await captureScreen(device, 'sharing-large-text/members');
+  await device.tapButton('See Premium');
+  await device.page.getByRole('radio', { name: /^Monthly/ }).scrollIntoViewIfNeeded();
+  await captureScreen(device, 'sharing-large-text/plans');
+  await subscribeYearly(device);
+  await expect(device.getHeading('Welcome to Premium')).toBeVisible();
+  await captureScreen(device, 'sharing-large-text/purchased');
+});

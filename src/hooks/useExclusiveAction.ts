@@ -1,27 +1,27 @@
 import { useRef, useState } from 'react';
 
-interface ExclusiveAction<Name> {
-  runningAction: Name | null;
-  /** Does nothing while another action is running, so a double tap acts once. */
-  runAction(name: Name, action: () => Promise<void>): Promise<void>;
+interface ExclusiveAction {
+  isRunning: boolean;
+  /** Does nothing while an earlier action is running, so a double tap acts once. */
+  runAction(action: () => Promise<void>): Promise<void>;
 }
 
-export function useExclusiveAction<Name extends string>(): ExclusiveAction<Name> {
-  const [runningAction, setRunningAction] = useState<Name | null>(null);
+export function useExclusiveAction(): ExclusiveAction {
+  const [isRunning, setIsRunning] = useState(false);
   // A second tap can arrive before the state has rendered.
-  const isRunning = useRef(false);
+  const isLocked = useRef(false);
 
-  async function runAction(name: Name, action: () => Promise<void>): Promise<void> {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    setRunningAction(name);
+  async function runAction(action: () => Promise<void>): Promise<void> {
+    if (isLocked.current) return;
+    isLocked.current = true;
+    setIsRunning(true);
     try {
       await action();
     } finally {
-      isRunning.current = false;
-      setRunningAction(null);
+      isLocked.current = false;
+      setIsRunning(false);
     }
   }
 
-  return { runningAction, runAction };
+  return { isRunning, runAction };
 }

@@ -70,11 +70,16 @@ test('delivers unfinished and later transactions to a subscriber', async () => {
   const addListener = jest.fn();
   const unfinishedTransactions = Promise.resolve([NATIVE_TRANSACTION]);
   const listener = jest.fn();
-  createBillingWith({ addListener, getUnfinishedTransactions: () => unfinishedTransactions }).subscribe(listener);
+  createBillingWith({ addListener, getUnfinishedTransactions: () => unfinishedTransactions }).subscribe(
+    listener,
+  );
 
   await unfinishedTransactions;
   const [, emitTransaction] = addListener.mock.lastCall;
   emitTransaction({ id: '2000002', jws: 'offer-code' });
 
-  expect(listener.mock.calls).toEqual([[TRANSACTION], [{ id: '2000002', receipt: 'offer-code', accountId: null }]]);
+  expect(listener.mock.calls).toEqual([
+    [TRANSACTION],
+    [{ id: '2000002', receipt: 'offer-code', accountId: null }],
+  ]);
 });

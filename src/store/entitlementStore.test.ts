@@ -32,7 +32,10 @@ test('follows a change that the server announces', async () => {
 test('does not let a slow response overwrite a newer one', async () => {
   const device = await startPremiumDevice();
   const { refreshEntitlement } = device.entitlementStore.getState();
-  device.network.setRoute('GET /entitlement', () => new Promise((resolve) => setTimeout(resolve, 1_000, NO_ENTITLEMENT)));
+  device.network.setRoute(
+    'GET /entitlement',
+    () => new Promise((resolve) => setTimeout(resolve, 1_000, NO_ENTITLEMENT)),
+  );
   void refreshEntitlement();
   await flushPromises();
   device.network.setRoute('GET /entitlement', buildEntitlement());

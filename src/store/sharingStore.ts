@@ -50,11 +50,6 @@ export function createSharingStore({
       set({ invitesByListId: { ...get().invitesByListId, [listId]: invite } });
     }
 
-    function syncRevocation(listId: string, result: SharingResult): Promise<SharingResult> {
-      if (!result.error) setInvite(listId, null);
-      return syncResult(result);
-    }
-
     return {
       invitesByListId: {},
       blockedInviteCode: null,
@@ -82,13 +77,21 @@ export function createSharingStore({
         return syncResult(result);
       },
 
-      removeMember: async (listId, userId) => syncRevocation(listId, await api.deleteMember(listId, userId)),
-      stopSharing: async (listId) => syncRevocation(listId, await api.stopSharing(listId)),
+      async removeMember(listId, userId) {
+        const result = await api.deleteMember(listId, userId);
+        // The server has revoked the code, which that member knows.
+        if (!result.error) setInvite(listId, null);
+        return syncResult(result);
+      },
+
+      stopSharing: async (listId) => syncResult(await api.stopSharing(listId)),
 
       leaveList: (listId, userId) =>
-        lostListStore
-          .getState()
-          .suppressReport(listId, async () => syncResult(await api.deleteMember(listId, userId))),
+        lostListStore.getState().suppressReport(listId, async () => {
+          // The server rejects edits that arrive after the membership has ended.
+          await syncNow();
+          return syncResult(await api.deleteMember(listId, userId));
+        }),
     };
   });
 }

@@ -28,7 +28,7 @@ export function JoinSheet({ linkedCode, onClose }: JoinSheetProps): ReactElement
   const { joinList, blockedInviteCode } = useRuntime().sharingStore.getState();
   const requireAccount = useRequireAccount();
   const requestWithPaywall = useLimitPaywall();
-  const { runningAction, runAction } = useExclusiveAction<'join'>();
+  const { isRunning, runAction } = useExclusiveAction();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(
     formatInviteCode(normalizeInviteCode(linkedCode ?? blockedInviteCode ?? '')),
@@ -48,7 +48,7 @@ export function JoinSheet({ linkedCode, onClose }: JoinSheetProps): ReactElement
     else onClose(result.data.listId);
   }
 
-  const handleSubmit = (): Promise<void> => runAction('join', submitCode);
+  const handleSubmit = (): Promise<void> => runAction(submitCode);
 
   function handleChange(newText: string): void {
     setText(newText);
@@ -74,7 +74,7 @@ export function JoinSheet({ linkedCode, onClose }: JoinSheetProps): ReactElement
         />
       )}
       <View style={styles.group}>
-        <Button label={t('join.submit')} isLoading={runningAction !== null} onPress={handleSubmit} />
+        <Button label={t('join.submit')} isLoading={isRunning} onPress={handleSubmit} />
         <Button label={t('common.cancel')} variant="text" onPress={onClose} />
       </View>
     </Sheet>

@@ -30,7 +30,7 @@ export function StatusButtons({ status, reason, flow, onClose }: StatusProps): R
   const { t } = useTranslation();
   const { receiptStore } = useRuntime();
   const subscription = useSubscription();
-  const { runningAction, runAction } = useExclusiveAction<'resend'>();
+  const { isRunning, runAction } = useExclusiveAction();
   const doneButton = <Button label={t('common.done')} variant="text" onPress={onClose} />;
 
   switch (STATUS_APPEARANCES[status].primaryAction) {
@@ -62,8 +62,8 @@ export function StatusButtons({ status, reason, flow, onClose }: StatusProps): R
         <>
           <Button
             label={t('paywall.checkAgain')}
-            isLoading={runningAction !== null}
-            onPress={() => runAction('resend', receiptStore.getState().resendReceipts)}
+            isLoading={isRunning}
+            onPress={() => runAction(receiptStore.getState().resendReceipts)}
           />
           {doneButton}
         </>

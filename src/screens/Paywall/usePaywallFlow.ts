@@ -32,7 +32,7 @@ export function usePaywallFlow(onRestoreCancelled?: () => void): PaywallFlow {
   const isPremium = useIsPremium();
   const hasUnverifiedReceipt = useHasUnverifiedReceipt();
   const requireAccount = useRequireAccount();
-  const { runAction } = useExclusiveAction<'purchase' | 'restore'>();
+  const { runAction } = useExclusiveAction();
   const [outcome, setOutcome] = useState<BillingOutcome | null>(null);
 
   function showOutcome(newOutcome: BillingOutcome): void {
@@ -47,12 +47,12 @@ export function usePaywallFlow(onRestoreCancelled?: () => void): PaywallFlow {
     showPlans: () => setOutcome(null),
 
     purchasePlan: (planId) =>
-      runAction('purchase', async () => {
+      runAction(async () => {
         if (await requireAccount(t('premium.signInToBuy'))) showOutcome(await purchasePlan(planId));
       }),
 
     restorePurchases: () =>
-      runAction('restore', async () => {
+      runAction(async () => {
         if (!(await requireAccount(t('premium.signInToRestore')))) return;
         const restoreOutcome = await restorePurchases();
         if (restoreOutcome === 'cancelled') onRestoreCancelled?.();

@@ -64,13 +64,16 @@ describe('the owner', () => {
     expect(screen.getByText('K7QM 4XPD')).toBeOnTheScreen();
   });
 
-  test.each(['Remove Mina', 'Stop sharing', 'New code'])('sends nothing when "%s" is cancelled', async (name) => {
-    const { network } = await openMembers();
-    const requestCount = network.getRequests().length;
-    await press(name);
-    await press('Cancel');
-    expect(network.getRequests()).toHaveLength(requestCount);
-  });
+  test.each(['Remove Mina', 'Stop sharing', 'New code'])(
+    'sends nothing when "%s" is cancelled',
+    async (name) => {
+      const { network } = await openMembers();
+      const requestCount = network.getRequests().length;
+      await press(name);
+      await press('Cancel');
+      expect(network.getRequests()).toHaveLength(requestCount);
+    },
+  );
 
   test('is told when a removal fails', async () => {
     const { network } = await openMembers();
@@ -123,9 +126,12 @@ describe('joining', () => {
     return network.getRequests('POST /invites/join').map(({ body }) => body.code);
   }
 
-  test.each(['k7qm-4xpd', 'Join “Trip”: stepwell://join/K7QM4XPD Or choose'])('reads the code in %j', async (text) => {
-    expect(await submitCode(text, { listId: 'Trip' })).toEqual(['K7QM4XPD']);
-  });
+  test.each(['k7qm-4xpd', 'Join “Trip”: stepwell://join/K7QM4XPD Or choose'])(
+    'reads the code in %j',
+    async (text) => {
+      expect(await submitCode(text, { listId: 'Trip' })).toEqual(['K7QM4XPD']);
+    },
+  );
 
   test('rejects a short code without a request', async () => {
     expect(await submitCode('K7QM')).toEqual([]);

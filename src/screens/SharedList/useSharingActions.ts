@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SharingResult } from '@/api/sharing';
@@ -12,10 +13,9 @@ import { useRequireAccount } from '../Account/useRequireAccount';
 import { useLimitPaywall } from '../Paywall/useLimitPaywall';
 
 type ConfirmedAction = 'replaceInvite' | 'removeMember' | 'stopSharing' | 'leaveList';
-type ActionName = ConfirmedAction | 'createInvite';
 
 export interface SharingActions {
-  runningAction: ActionName | null;
+  runningAction: ConfirmedAction | 'createInvite' | null;
   createInvite(): Promise<void>;
   replaceInvite(): Promise<void>;
   removeMember(userId: string, name: string): Promise<void>;
@@ -30,7 +30,8 @@ export function useSharingActions(list: TaskList): SharingActions {
   const requestWithPaywall = useLimitPaywall();
   const confirmAction = useConfirm();
   const showMessage = useShowMessage();
-  const { runningAction, runAction } = useExclusiveAction<ActionName>();
+  const { isRunning: isCreatingInvite, runAction } = useExclusiveAction();
+  const [confirmedAction, setConfirmedAction] = useState<ConfirmedAction | null>(null);
   const sharing = sharingStore.getState();
 
   async function createInvite(): Promise<void> {
@@ -49,7 +50,6 @@ export function useSharingActions(list: TaskList): SharingActions {
     subject: string,
     sendRequest: () => Promise<SharingResult>,
   ): Promise<void> {
-    if (runningAction) return;
     const name = shortenTitle(subject);
     const isConfirmed = await confirmAction({
       title: t(`sharing.${action}.question`, { name }),
@@ -58,15 +58,15 @@ export function useSharingActions(list: TaskList): SharingActions {
     });
     if (!isConfirmed) return;
 
-    await runAction(action, async () => {
-      const { error } = await sendRequest();
-      showMessage(error ? t(`sharing.error.${error}`) : t(`sharing.${action}.done`, { name }));
-    });
+    setConfirmedAction(action);
+    const { error } = await sendRequest();
+    setConfirmedAction(null);
+    showMessage(error ? t(`sharing.error.${error}`) : t(`sharing.${action}.done`, { name }));
   }
 
   return {
-    runningAction,
-    createInvite: () => runAction('createInvite', createInvite),
+    runningAction: isCreatingInvite ? 'createInvite' : confirmedAction,
+    createInvite: () => runAction(createInvite),
     replaceInvite: () => runConfirmed('replaceInvite', list.title, () => sharing.createInvite(list.id)),
     removeMember: (userId, name) =>
       runConfirmed('removeMember', name, () => sharing.removeMember(list.id, userId)),
