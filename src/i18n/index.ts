@@ -11,7 +11,7 @@ import type { DeviceLocale } from '@/services/deviceLocale';
 import { getFormatter } from './formatter';
 import { isolateText } from './isolateText';
 import { LANGUAGE_DEFINITIONS } from './languages';
-import en from './locales/en';
+import en from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,6 +1,6 @@
 import type { Language } from '@/domain/settings';
 
-import en from './locales/en';
+import en from './locales/en.json';
 
 interface LanguageDefinition {
   /** The name in the language itself, which its speakers recognize in any interface language. */
