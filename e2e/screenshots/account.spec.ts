@@ -11,11 +11,12 @@ import {
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { enableLargeText, SMALL_PHONE } from '../support/largeText';
-import { setDeviceLocale } from '../support/locale';
+import { setDeviceLocale } from '../support/language';
 
 for (const theme of ['light', 'dark', 'black']) {
   test(`Onboarding and Account in the ${theme} theme`, async ({ device }) => {
     await device.launch({ showOnboarding: true, settings: { theme } });
+    await expect(device.getText('50%')).toBeVisible();
     await captureScreen(device, `onboarding/${theme}`);
     await device.tapButton('Use offline');
     await openAccountScreen(device);

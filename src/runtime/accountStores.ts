@@ -1,7 +1,10 @@
 import { type ApiClient, createAuthenticatedClient, createPublicClient } from '@/api/client';
+import type { Services } from '@/services/types';
 import { type AccountStore, createAccountStore } from '@/store/accountStore';
+import type { DataStores } from '@/store/openDataStores';
 import { openSessionStore } from '@/store/sessionStore';
 import { openSyncStore, type SyncStore } from '@/store/syncStore';
+import type { SyncServices } from '@/sync/syncTriggers';
 
 import type { CoreStores } from './coreStores';
 import type { DeviceStores } from './deviceStores';
@@ -16,7 +19,11 @@ export interface AccountStores {
   syncStore: SyncStore;
 }
 
-export async function openAccountStores(coreStores: CoreStores): Promise<AccountStores> {
+interface AccountStoresDependencies extends DataStores {
+  services: SyncServices & Pick<Services, 'identity' | 'keyValueStorage' | 'secureStorage'>;
+}
+
+export async function openAccountStores(coreStores: AccountStoresDependencies): Promise<AccountStores> {
   const { config, network, secureStorage } = coreStores.services;
   const publicClient = createPublicClient(config.apiUrl, network.httpAdapter);
   const accountId = coreStores.syncStorage.getAccountId();

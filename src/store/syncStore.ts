@@ -6,7 +6,7 @@ import type { Timestamp } from '@/domain/types';
 import type { Services } from '@/services/types';
 import { type Rejection, runSync } from '@/sync/runSync';
 import { createSyncScheduler } from '@/sync/syncScheduler';
-import { startSyncTriggers } from '@/sync/syncTriggers';
+import { startSyncTriggers, type SyncServices } from '@/sync/syncTriggers';
 
 import type { DataStores } from './openDataStores';
 import type { SessionStore } from './sessionStore';
@@ -35,7 +35,7 @@ export interface SyncState {
 export type SyncStore = StoreApi<SyncState>;
 
 interface SyncStoreDependencies extends Pick<DataStores, 'syncStorage' | 'writer'> {
-  services: Pick<Services, 'appState' | 'config' | 'keyValueStorage' | 'network'>;
+  services: SyncServices & Pick<Services, 'keyValueStorage'>;
   api: ApiClient;
   sessionStore: SessionStore;
 }

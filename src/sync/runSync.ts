@@ -52,4 +52,5 @@ async function pullAllPages({ api, syncStorage, signal }: SyncRun): Promise<void
 export async function runSync(run: SyncRun): Promise<void> {
   await pushQueue(run);
   await pullAllPages(run);
+  throwIfAborted(run.signal);
 }

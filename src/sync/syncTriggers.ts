@@ -5,8 +5,12 @@ import type { Services } from '@/services/types';
 import type { SyncScheduler } from './syncScheduler';
 import { connectSyncSocket } from './syncSocket';
 
+export interface SyncServices extends Pick<Services, 'appState' | 'network'> {
+  config: { apiUrl: string };
+}
+
 interface SyncTriggerOptions {
-  services: Pick<Services, 'appState' | 'config' | 'network'>;
+  services: SyncServices;
   session: Session;
   syncStorage: SyncStorage;
   scheduler: SyncScheduler;

@@ -19,16 +19,19 @@ export function useSignOut(): SignOutFlow {
   const [isPushing, setIsPushing] = useState(false);
 
   function confirmSignOut(unsentCount: number): Promise<boolean> {
-    const message =
-      unsentCount > 0
-        ? t('account.signOut.unsentMessage', { count: unsentCount })
-        : t('account.signOut.message');
+    const warning = unsentCount > 0 ? t('account.signOut.unsentMessage', { count: unsentCount }) : null;
     if (accountStore.getState().isSessionExpired) {
-      const confirmLabel = t('account.expired.removeConfirm');
-      return confirmAction({ title: t('account.expired.removeTitle'), message, confirmLabel });
+      return confirmAction({
+        title: t('account.expired.removeTitle'),
+        message: warning ?? t('account.expired.removeMessage'),
+        confirmLabel: t('account.expired.removeConfirm'),
+      });
     }
-    const confirmLabel = unsentCount > 0 ? t('account.signOut.confirmUnsent') : t('account.signOut.action');
-    return confirmAction({ title: t('account.signOut.title'), message, confirmLabel });
+    return confirmAction({
+      title: t('account.signOut.title'),
+      message: warning ?? t('account.signOut.message'),
+      confirmLabel: warning ? t('account.signOut.confirmUnsent') : t('account.signOut.action'),
+    });
   }
 
   async function signOut(): Promise<void> {

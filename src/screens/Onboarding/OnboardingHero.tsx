@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Checkbox } from '@/components/Checkbox';
 import { Logo } from '@/components/Logo';
@@ -10,6 +10,8 @@ import { createStyles, durations, radii, shadows, sizes, spacing, useTheme } fro
 
 const LOGO_SIZE = 44;
 const INDENT_WIDTH = 28;
+/** In a shorter window the example would push the buttons off the screen. */
+const MIN_WINDOW_HEIGHT_FOR_EXAMPLE = 760;
 
 const EXAMPLE_ROWS = [
   { titleKey: 'onboarding.exampleGoal', progress: 0.25 },
@@ -22,6 +24,7 @@ export function OnboardingHero(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { accent } = useTheme();
+  const { height: windowHeight } = useWindowDimensions();
   const { formatPercent } = useFormatter();
   const [isSubtaskDone, setIsSubtaskDone] = useState(false);
 
@@ -38,22 +41,24 @@ export function OnboardingHero(): ReactElement {
           {t('common.appName')}
         </Text>
       </View>
-      <View aria-hidden style={styles.rows}>
-        {EXAMPLE_ROWS.map(({ titleKey, progress: finalProgress }, depth) => {
-          const progress = isSubtaskDone ? finalProgress : 0;
-          return (
-            <View key={titleKey} style={[styles.row, { marginStart: depth * INDENT_WIDTH }]}>
-              <Checkbox isChecked={progress === 1} progress={progress} />
-              <Text style={styles.rowTitle}>{t(titleKey)}</Text>
-              {finalProgress < 1 && (
-                <Text variant="label" color={accent.main}>
-                  {formatPercent(progress * 100)}
-                </Text>
-              )}
-            </View>
-          );
-        })}
-      </View>
+      {windowHeight >= MIN_WINDOW_HEIGHT_FOR_EXAMPLE && (
+        <View aria-hidden style={styles.rows}>
+          {EXAMPLE_ROWS.map(({ titleKey, progress: finalProgress }, depth) => {
+            const progress = isSubtaskDone ? finalProgress : 0;
+            return (
+              <View key={titleKey} style={[styles.row, { marginStart: depth * INDENT_WIDTH }]}>
+                <Checkbox isChecked={progress === 1} progress={progress} />
+                <Text style={styles.rowTitle}>{t(titleKey)}</Text>
+                {finalProgress < 1 && (
+                  <Text variant="label" color={accent.main}>
+                    {formatPercent(progress * 100)}
+                  </Text>
+                )}
+              </View>
+            );
+          })}
+        </View>
+      )}
     </View>
   );
 }

@@ -36,13 +36,21 @@ function isSection(rowId: string): rowId is UpNextSection {
   return UP_NEXT_SECTIONS.some((section) => section === rowId);
 }
 
+function isTaskId(rowId: string | undefined): boolean {
+  return rowId !== undefined && !isSection(rowId);
+}
+
+interface UpNextTaskRowProps {
+  id: string;
+  hasSeparator: boolean;
+  isLast: boolean;
+}
+
 const UpNextTaskRow = memo(function UpNextTaskRow({
   id,
+  hasSeparator,
   isLast,
-}: {
-  id: string;
-  isLast: boolean;
-}): ReactElement {
+}: UpNextTaskRowProps): ReactElement {
   const parentNodeId = useTaskStore(({ tree }) => tree.getTaskNode(id)?.parentNodeId ?? id);
   const path = usePathText(parentNodeId);
   const { revealTask } = useLevelNavigation();
@@ -53,6 +61,7 @@ const UpNextTaskRow = memo(function UpNextTaskRow({
       id={id}
       path={path}
       isFirst={false}
+      hasSeparator={hasSeparator}
       isLast={isLast}
       onPress={revealTask}
       onEdit={openTaskEditor}
@@ -69,9 +78,15 @@ export function UpNextScreen(): ReactElement {
   const rowIds = useTaskStore(useShallow(({ tree }) => getRowIds(tree, now)));
   const { renderedIds, exitingIds } = useExitingIds(rowIds);
 
-  function renderRow(id: string, nextId: string | undefined): ReactElement {
+  function renderRow(id: string, index: number): ReactElement {
     if (isSection(id)) return <UpNextSectionHeader section={id} />;
-    return <UpNextTaskRow id={id} isLast={nextId === undefined || isSection(nextId)} />;
+    return (
+      <UpNextTaskRow
+        id={id}
+        hasSeparator={isTaskId(renderedIds[index - 1])}
+        isLast={!isTaskId(renderedIds[index + 1])}
+      />
+    );
   }
 
   return (
@@ -92,7 +107,7 @@ export function UpNextScreen(): ReactElement {
           </EmptyState>
         }
         renderItem={({ item: id, index }) => (
-          <Collapsible isCollapsed={exitingIds.has(id)}>{renderRow(id, renderedIds[index + 1])}</Collapsible>
+          <Collapsible isCollapsed={exitingIds.has(id)}>{renderRow(id, index)}</Collapsible>
         )}
       />
     </Screen>
