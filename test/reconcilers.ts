@@ -16,7 +16,7 @@ import { createFakeScreenReader } from '../dev/fakes/screenReader';
 import { createFakeWidget } from '../dev/fakes/widget';
 
 /** A Wednesday. */
-export const NOW = new Date(2027, 11, 15, 12);
+const NOW = new Date(2027, 11, 15, 12);
 
 export const getMinutesFromNow = (minutes) => new Date(NOW.getTime() + minutes * 60_000);
 

@@ -10,8 +10,8 @@ import {
 } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { enableLargeText, SMALL_PHONE } from '../support/largeText';
 import { setDeviceLocale } from '../support/language';
+import { enableLargeText, SMALL_PHONE } from '../support/largeText';
 
 for (const theme of ['light', 'dark', 'black']) {
   test(`Onboarding and Account in the ${theme} theme`, async ({ device }) => {

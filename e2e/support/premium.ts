@@ -1,5 +1,3 @@
-import { expect } from '@playwright/test';
-
 import { createIdToken, signIn } from './account';
 
 export const getPaywall = ({ page }) => page.getByRole('dialog', { name: 'Stepwell Premium' });

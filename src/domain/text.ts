@@ -11,7 +11,7 @@ const PAIR_OR_INVALID_CHARACTER =
 const LINE_BREAKS_AND_TABS = /[\t-\r\u2028\u2029]+/g;
 const VISIBLE_CHARACTER = /[^\s\u00AD\u200B-\u200F\u2060]/;
 
-export function countCodePoints(text: string): number {
+function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 

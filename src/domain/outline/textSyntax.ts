@@ -1,6 +1,6 @@
 // The syntax that the reader and the writers of Markdown and indented text share.
 
-export const INDENT_WIDTH = 4;
+const INDENT_WIDTH = 4;
 export const DEADLINE_MARKER = '📅';
 
 /** Captures the date of `due:2027-12-01` in group 1, or of `📅 2027-12-01 09:30` in group 2. */
