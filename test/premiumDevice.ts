@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { openAccountStores, startSync } from '@/runtime/accountStores';
+import { openAccountStores } from '@/runtime/accountStores';
 import { openCoreStores } from '@/runtime/coreStores';
 import { openPremiumStores, startPremium } from '@/runtime/premiumStores';
 
 import { signInTestUser } from './account';
+import { flushPromises } from './accountDevice';
 import { createFakeNetwork } from './fakeNetwork';
 import { setEntitlementRoutes } from './premium';
 import { createTestStorage } from './storage';
@@ -13,8 +14,6 @@ import { createFakeBilling } from '../dev/fakes/billing';
 import { createMemoryStorage } from '../dev/fakes/createMemoryStorage';
 import { createFakeIdentity } from '../dev/fakes/identity';
 import { createFakeSecureStorage } from '../dev/fakes/secureStorage';
-
-export const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
 /** Starts the account, sharing and Premium stores without a UI, on fake timers and signed in as TEST_USER. */
 export async function startPremiumDevice(serverEntitlement) {
@@ -50,7 +49,7 @@ export async function startPremiumDevice(serverEntitlement) {
       );
       Object.assign(device, await openAccountStores({ ...device }));
       Object.assign(device, await openPremiumStores(device));
-      stopFunctions = [startSync(device), startPremium({ ...device })];
+      stopFunctions = [device.syncStore.getState().startAutoSync(), startPremium({ ...device })];
       await flushPromises();
     },
 

@@ -60,6 +60,13 @@ test.each([
   },
 );
 
+test('percent-encodes the space between scopes', async () => {
+  await authenticate('apple');
+
+  const [authorizationUrl] = openAuthSessionAsync.mock.lastCall;
+  expect(authorizationUrl).toContain('scope=name%20email');
+});
+
 test('the provider gets the SHA-256 of the nonce that the server gets', async () => {
   const { result, query } = await authenticate('google');
 

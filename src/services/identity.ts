@@ -41,6 +41,12 @@ function getProviderOptions(
   };
 }
 
+async function buildAuthorizationUrl(request: AuthRequest, provider: AuthProvider): Promise<string> {
+  const url = await request.makeAuthUrlAsync({ authorizationEndpoint: AUTHORIZATION_ENDPOINTS[provider] });
+  // Apple requires %20 for a space. With `scope=name+email`, iOS returns neither the name nor the address.
+  return url.replaceAll('+', '%20');
+}
+
 /** Apple sends the name outside the ID token, and only at the first authorization. */
 function parseAppleName(userJson = '{}'): string | undefined {
   const { name } = JSON.parse(userJson) as { name?: { firstName?: string; lastName?: string } };
@@ -63,7 +69,7 @@ export function createIdentity(config: AppConfig): Identity {
 
       // `promptAsync` would wait for `redirectUri`, but the server forwards from there to the app's URL.
       const browserResult = await openAuthSessionAsync(
-        await request.makeAuthUrlAsync({ authorizationEndpoint: AUTHORIZATION_ENDPOINTS[provider] }),
+        await buildAuthorizationUrl(request, provider),
         APP_REDIRECT_URL,
       );
       if (browserResult.type !== 'success') return { type: 'cancelled' };

@@ -1,5 +1,6 @@
+import { flushPromises } from '@test/accountDevice';
 import { buildEntitlement, NO_ENTITLEMENT } from '@test/premium';
-import { flushPromises, startPremiumDevice } from '@test/premiumDevice';
+import { startPremiumDevice } from '@test/premiumDevice';
 
 test('keeps Premium across an offline restart', async () => {
   const device = await startPremiumDevice(buildEntitlement());

@@ -1,6 +1,7 @@
+import { flushPromises } from '@test/accountDevice';
 import { createErrorResponse } from '@test/fakeNetwork';
 import { buildEntitlement } from '@test/premium';
-import { flushPromises, startPremiumDevice } from '@test/premiumDevice';
+import { startPremiumDevice } from '@test/premiumDevice';
 
 const VERIFY_ROUTE = 'POST /entitlement/verify';
 

@@ -1,5 +1,6 @@
+import { flushPromises } from '@test/accountDevice';
 import { createErrorResponse, withholdResponse } from '@test/fakeNetwork';
-import { flushPromises, startPremiumDevice } from '@test/premiumDevice';
+import { startPremiumDevice } from '@test/premiumDevice';
 
 const VERIFY_ROUTE = 'POST /entitlement/verify';
 
