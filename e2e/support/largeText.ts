@@ -1,5 +1,6 @@
-// MAX_FONT_SCALE of src/theme/typography.ts, which cannot be imported outside React Native.
-const FONT_SCALE = 1.65;
+import { getMaxFontScale } from '../../src/theme/fontScale';
+
+const SCALES_BY_FONT_SIZE = Array.from({ length: 100 }, (_, fontSize) => getMaxFontScale(fontSize));
 
 export const SMALL_PHONE = { viewport: { width: 320, height: 640 } };
 
@@ -8,11 +9,14 @@ export const SMALL_PHONE = { viewport: { width: 320, height: 640 } };
  * icons have inline sizes, so they keep them, as on a phone.
  */
 export async function enableLargeText({ page }) {
-  await page.addInitScript((scale) => {
+  await page.addInitScript((scales) => {
     const { insertRule } = CSSStyleSheet.prototype;
     CSSStyleSheet.prototype.insertRule = function insertScaledRule(rule, index) {
-      const scaledRule = rule.replace(/font-size:\s*([\d.]+)px/g, (_, size) => `font-size:${size * scale}px`);
+      const scaledRule = rule.replace(
+        /font-size:\s*(\d+)px/g,
+        (_, size) => `font-size:${size * scales[size]}px`,
+      );
       return insertRule.call(this, scaledRule, index);
     };
-  }, FONT_SCALE);
+  }, SCALES_BY_FONT_SIZE);
 }

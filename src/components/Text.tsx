@@ -2,7 +2,8 @@ import { Children, type ReactElement, type Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { createStyles } from '@/theme';
-import { getDisplayFont, MAX_FONT_SCALE, type TextVariant, textVariants } from '@/theme/typography';
+import { getMaxFontScale } from '@/theme/fontScale';
+import { getDisplayFont, type TextVariant, textVariants } from '@/theme/typography';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -28,7 +29,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(textVariants[variant].fontSize)}
       style={[
         styles.text,
         textVariants[variant],

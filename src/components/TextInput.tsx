@@ -2,7 +2,8 @@ import type { ReactElement, Ref } from 'react';
 import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
 
 import { createStyles, sizes, spacing, useTheme } from '@/theme';
-import { getDisplayFont, MAX_FONT_SCALE, type TextVariant, textVariants } from '@/theme/typography';
+import { getMaxFontScale } from '@/theme/fontScale';
+import { getDisplayFont, type TextVariant, textVariants } from '@/theme/typography';
 
 export interface TextInputProps extends NativeTextInputProps {
   label: string;
@@ -20,7 +21,7 @@ export function TextInput({ label, variant = 'body', style, ...props }: TextInpu
   return (
     <NativeTextInput
       aria-label={label}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(textVariants[variant].fontSize)}
       placeholderTextColor={colors.textSecondary}
       cursorColor={accent.main}
       keyboardAppearance={isDark ? 'dark' : 'light'}
@@ -37,6 +38,7 @@ const useStyles = createStyles(({ colors, isRtl }) => ({
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
     color: colors.text,
+    writingDirection: isRtl ? 'rtl' : 'ltr',
     // Unlike Text, TextInput does not mirror its alignment.
     textAlign: isRtl ? 'right' : 'left',
   },
