@@ -11,6 +11,15 @@ test.each([
   ['an indented first line', '  Trip\n    Pack\n      Socks\n    Book'],
   ['bullets', '- Trip\n  * Pack\n    • Socks\n  + Book'],
   ['numbers', '1. Trip\n   1) Pack\n      1.1. Socks\n   2) Book'],
+  ['section numbers without indentation', '1. Trip\n1.1. Pack\n1.1.1. Socks\n1.2. Book'],
+  ['dashes without a space', '-Trip\n  -Pack\n    -Socks\n  -Book'],
+  ['the bullets of Word', '\uF0B7\tTrip\n\to\tPack\n\t\t\uF0A7\tSocks\n\to\tBook'],
+  ['Japanese bullets', '・Trip\n\u3000・Pack\n\u3000\u3000□ Socks\n\u3000・Book'],
+  [
+    'invisible characters around bullets',
+    '\u200E- Trip\n \u2060•\u2060  \u2060Pack\n  1.\u2060 Socks\n - Book',
+  ],
+  ['a bold label above a list', '**Trip**\n\n- Pack\n  - Socks\n- Book'],
   ['headings', '# Trip\n## Pack ##\n- Socks\n## Book'],
   ['underlined headings', 'Trip\n====\n\nPack\n----\nSocks\n\nBook\n----'],
   ['blank lines, empty bullets and rules', '\nTrip\n\n  Pack\n    Socks\n  - \n* * *\n  Book\n\n'],
@@ -35,6 +44,9 @@ test.each([
 
 test.each([
   '1.5 kg flour',
+  '20.07. Dentist',
+  'A. Smith',
+  '2**3 + 4**5',
   '-5 degrees',
   '#urgent',
   'Check name, type, content',
@@ -51,6 +63,46 @@ test.each([
   ['a code block', '- Pack\n```\nLight\nNo boots\n```'],
 ])('reads %s as notes', (_description, text) => {
   expect(parseItems(text)).toMatchObject([{ title: 'Pack', notes: 'Light\nNo boots' }]);
+});
+
+test('nests a table of contents by its section numbers', () => {
+  expect(parseTitles('1 Intro\n1.1 Aims\n1.2 Scope\n2 Methods\n2.1 Survey')).toEqual([
+    '1 Intro',
+    '.1.1 Aims',
+    '.1.2 Scope',
+    '2 Methods',
+    '.2.1 Survey',
+  ]);
+});
+
+test('does not take a quantity for a section number', () => {
+  expect(parseTitles('1 lemon\n1.5 kg flour')).toEqual(['1 lemon', '1.5 kg flour']);
+});
+
+test('reads lettered lines under a number as subtasks', () => {
+  expect(parseTitles('1. Intro\n   a. Aims\n      iii) Scope')).toEqual([
+    'Intro',
+    '.a. Aims',
+    '..iii) Scope',
+  ]);
+});
+
+test('nests a list under its label, up to the next plain line', () => {
+  expect(parseTitles('Clothes:\n- Socks\n  Wool\n- Hat\nBook\n- Call')).toEqual([
+    'Clothes:',
+    '.Socks',
+    '.Hat',
+    'Book',
+    'Call',
+  ]);
+});
+
+test.each([
+  ['- **Paint**: two cans', 'Paint: two cans'],
+  ['- Read [the guide](https://example.com)', 'Read the guide (https://example.com)'],
+  ['- [https://example.com](https://example.com)', 'https://example.com'],
+])('reduces "%s" to the title "%s"', (text, expectedTitle) => {
+  expect(parseTitles(text)).toEqual([expectedTitle]);
 });
 
 test('keeps a quote that precedes the first item', () => {

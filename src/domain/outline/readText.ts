@@ -1,16 +1,17 @@
+import { BULLET, CHECKBOX, createListLineParser } from './listMarkers';
 import type { OutlineBuilder } from './outlineBuilder';
-import { DEADLINE_TAG, splitIndent, unescapeMarkdown } from './textSyntax';
+import { DEADLINE_TAG, removeInlineMarkdown, splitIndent, unescapeMarkdown } from './textSyntax';
 
 const HEADING = /^(#{1,6})\s+/;
 const CLOSING_HASHES = / #{1,6}$/;
 const HEADING_UNDERLINE = /^(?:={3,}|-{3,})$/;
 const HORIZONTAL_RULE = /^[-*_=][-*_= ]+[-*_=]$/;
-const BULLET = /^(?:[-*+–—]|\d{1,9}(?:\.\d{1,3}){0,8}[.)])(?:\s+|$)|^[•◦▪‣⁃●○■·]\s*/;
-const CHECKBOX = /^\[[\sx+\-/✓]?\](?:\s+|$)|^[☐☑☒✅✓✔]\uFE0F?\s*/i;
 const CHECK_MARK = /[x+☑☒✅✓✔]/i;
 const QUOTE = /^\s*>(?: |$)/;
 const CODE_FENCE = /^(?:```+(?=[^`]*$)|~~~+)/;
 const FRONT_MATTER_FIELD = /^[\w-]+:/;
+// Messaging apps put word joiners around bullets, and direction marks before lines.
+const INVISIBLE_CHARACTERS = /\u2060|^[\u200B\u200E\u200F]+/gm;
 
 // The level of a heading is its rank minus this, so it is below the indentation of every other line.
 const HEADING_LEVEL_OFFSET = 7;
@@ -34,7 +35,7 @@ function addItemLine(builder: OutlineBuilder, { text, isMarkdown, ...fields }: I
   const checkbox = CHECKBOX.exec(text)?.[0] ?? '';
   const content = text.slice(checkbox.length);
   const tag = DEADLINE_TAG.exec(content);
-  const title = content.replace(DEADLINE_TAG, '');
+  const title = removeInlineMarkdown(content.replace(DEADLINE_TAG, ''));
   builder.addItem({
     title: isMarkdown ? unescapeMarkdown(title) : title,
     done: CHECK_MARK.test(checkbox),
@@ -68,11 +69,19 @@ function readCodeBlock(builder: OutlineBuilder, lines: string[], startIndex: num
 
 /** Reads Markdown or indented text. */
 export function readText(text: string, builder: OutlineBuilder): void {
-  const lines = text.split('\n');
+  const lines = text.replace(INVISIBLE_CHARACTERS, '').split('\n');
+  const parseListLine = createListLineParser();
   const startIndex = countFrontMatterLines(lines);
   if (startIndex > 0) builder.addWarning('front_matter_skipped');
   // The indentation of the last item if it has a bullet. A line without a marker below it is its note.
   let bulletIndentWidth = Infinity;
+
+  function readListLine(content: string, indentWidth: number): void {
+    const { text: itemText, level, hasBullet, hasMarker } = parseListLine(content, indentWidth);
+    if (!hasMarker && indentWidth > bulletIndentWidth) return builder.appendNote(content);
+    addItemLine(builder, { text: itemText, level, isMarkdown: hasBullet });
+    bulletIndentWidth = hasBullet ? indentWidth : Infinity;
+  }
 
   for (let index = startIndex; index < lines.length; index++) {
     const line = lines[index] ?? '';
@@ -81,7 +90,6 @@ export function readText(text: string, builder: OutlineBuilder): void {
 
     const fence = CODE_FENCE.exec(content)?.[0];
     const heading = indentWidth === 0 && parseHeading(content, lines[index - 1], lines[index + 1]);
-    const bullet = BULLET.exec(content)?.[0] ?? '';
     if (fence) {
       index = readCodeBlock(builder, lines, index, fence);
     } else if (QUOTE.test(line)) {
@@ -89,15 +97,8 @@ export function readText(text: string, builder: OutlineBuilder): void {
     } else if (heading) {
       addItemLine(builder, heading);
       bulletIndentWidth = Infinity;
-    } else if (!bullet && !CHECKBOX.test(content) && indentWidth > bulletIndentWidth) {
-      builder.appendNote(content);
     } else {
-      addItemLine(builder, {
-        text: content.slice(bullet.length),
-        level: indentWidth,
-        isMarkdown: bullet !== '',
-      });
-      bulletIndentWidth = bullet ? indentWidth : Infinity;
+      readListLine(content, indentWidth);
     }
   }
 }

@@ -13,6 +13,15 @@ const LEVEL_COMMENT = / <!-- level (\d{1,9}) -->$/;
 // Markdown's inline syntax, and the character that would complete a DEADLINE_TAG.
 const SPECIAL_CHARACTER = /[\\`*_[\]<>#~]|&(?=[#\w])|(?<=due):|(?<=📅 ?\d{4})-/gi;
 const ESCAPED_PUNCTUATION = /\\([!-/:-@[-`{-~])/g;
+const BOLD_TEXT = /(?<!\w)\*\*([^*\s][^*]*)\*\*/g;
+const LINK = /\[([^[\]\\]+)\]\((https?:[^\s()]+)\)/g;
+
+/** Reduces bold text and links to their text. A link keeps its address, in parentheses. Escaped syntax stays. */
+export function removeInlineMarkdown(text: string): string {
+  return text
+    .replace(BOLD_TEXT, '$1')
+    .replace(LINK, (_match, label: string, url: string) => (label === url ? url : `${label} (${url})`));
+}
 
 export function escapeMarkdown(text: string): string {
   return text.replace(SPECIAL_CHARACTER, '\\$&');
