@@ -83,3 +83,13 @@ describe('duplicateTask', () => {
     expect(getDescendantTitles(tree, 'Work')).toEqual(['Paint', 'Sand', 'Dust']);
   });
 });
+
+test('sorts a new task after a deleted last sibling, which can still be restored', () => {
+  const tree = buildTree({ Home: { Paint: {}, Tile: { $: { deleted: true } } } });
+
+  const { changes } = applyEdit(tree, (context) =>
+    createTask(context, { parentNodeId: 'Home', title: 'Clean' }),
+  );
+
+  expect(changes[0].payload.sortKey > tree.getTask('Tile').sortKey).toBe(true);
+});

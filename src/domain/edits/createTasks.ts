@@ -63,6 +63,7 @@ export function createSubtrees(
   if (!parent) return [];
   const { listId, parentId } = getParentFields(context.tree, parent);
   const { sortKeys, siblingChanges } = allocateSortKeys(context, {
+    parentNodeId,
     siblingIds: parent.childIds,
     index: index ?? parent.childIds.length,
     count: drafts.length,

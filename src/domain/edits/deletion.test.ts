@@ -22,12 +22,12 @@ test('restores a task where it was', () => {
   expect(tree.getNode('Paint').childIds).toEqual(['Sand', 'Prime']);
 });
 
-test('restores a task to the top level of its list if an ancestor is deleted', () => {
-  const tree = buildTree({ Home: { Hall: { ...DELETED, Paint: { Sand: DELETED } } } });
+test('restores a task to the top of its list if an ancestor is deleted', () => {
+  const tree = buildTree({ Home: { Hall: { ...DELETED, Paint: { Sand: DELETED } }, Tile: {} } });
 
   applyEdit(tree, (context) => restoreNode(context, { nodeId: 'Sand' }));
 
-  expect(tree.getNode('Home').childIds).toEqual(['Sand']);
+  expect(tree.getNode('Home').childIds).toEqual(['Sand', 'Tile']);
 });
 
 test('restores the deleted list of a restored task', () => {

@@ -13,7 +13,7 @@ export function deleteTask({ tree, now }: EditContext, { taskId }: { taskId: str
 }
 
 /**
- * Restores a deleted list or task where it was. A task below another deleted task goes to the top level of its
+ * Restores a deleted list or task where it was. A task below another deleted task becomes the first task of its
  * list instead, and a task in a deleted list restores that list too.
  */
 export function restoreNode(context: EditContext, { nodeId }: { nodeId: string }): Change[] {
@@ -26,5 +26,5 @@ export function restoreNode(context: EditContext, { nodeId }: { nodeId: string }
   if (node.kind === 'list') return changes;
   if (node.task.deleted) changes.push(buildTaskChange(now, node.task, { deleted: false }));
   const hasDeletedAncestor = ancestors.some((ancestor) => ancestor.kind === 'task' && ancestor.task.deleted);
-  return hasDeletedAncestor ? [...changes, ...buildMoveChanges(context, node.task, root)] : changes;
+  return hasDeletedAncestor ? [...changes, ...buildMoveChanges(context, node.task, root, 0)] : changes;
 }

@@ -28,12 +28,17 @@ export function validateMove(
   return list?.shared && list.ownerId !== accountId ? 'move_forbidden' : null;
 }
 
-/** Returns the changes that make `task` the last child of `parent`, without validation. */
-export function buildMoveChanges(context: EditContext, task: Task, parent: TreeNode): Change[] {
-  const siblingIds = parent.childIds;
+/** Returns the changes that put `task` at `index` among the children of `parent`, without validation. */
+export function buildMoveChanges(
+  context: EditContext,
+  task: Task,
+  parent: TreeNode,
+  index: number,
+): Change[] {
   const { sortKeys, siblingChanges } = allocateSortKeys(context, {
-    siblingIds,
-    index: siblingIds.length,
+    parentNodeId: parent.id,
+    siblingIds: parent.childIds,
+    index,
     count: 1,
   });
   const fields = { ...getParentFields(context.tree, parent), sortKey: sortKeys[0] };
@@ -49,7 +54,7 @@ export function moveTask(context: EditContext, { taskId, parentNodeId }: Move): 
   if (errorCode || !parent) {
     throw new RangeError(`Cannot move taskId=${taskId} to parentNodeId=${parentNodeId}: ${errorCode}`);
   }
-  return buildMoveChanges(context, node.task, parent);
+  return buildMoveChanges(context, node.task, parent, parent.childIds.length);
 }
 
 /** Puts a task directly after its sibling `afterId`, or first if `afterId` is null. */
@@ -66,6 +71,11 @@ export function reorderTask(
   const index = afterId === null ? 0 : siblingIds.indexOf(afterId) + 1;
   if (parent.childIds[index] === taskId) return [];
 
-  const { sortKeys, siblingChanges } = allocateSortKeys(context, { siblingIds, index, count: 1 });
+  const { sortKeys, siblingChanges } = allocateSortKeys(context, {
+    parentNodeId: parent.id,
+    siblingIds,
+    index,
+    count: 1,
+  });
   return [buildTaskChange(context.now, node.task, { sortKey: sortKeys[0] }), ...siblingChanges];
 }

@@ -8,6 +8,7 @@ import type { EditContext } from './types';
 const MAX_SORT_KEY_LENGTH = 100;
 
 interface Insertion {
+  parentNodeId: string;
   siblingIds: readonly string[];
   index: number;
   count: number;
@@ -33,10 +34,13 @@ function generateKeys(lower: string | null, upper: string | null, count: number)
 /** Allocates ascending keys for `count` tasks that are inserted at `index` of `siblingIds`. */
 export function allocateSortKeys(
   { tree, now }: EditContext,
-  { siblingIds, index, count }: Insertion,
+  { parentNodeId, siblingIds, index, count }: Insertion,
 ): SortKeyAllocation {
   const getSortKey = (id: string | undefined): string | null => (id && tree.getTask(id)?.sortKey) ?? null;
-  const sortKeys = generateKeys(getSortKey(siblingIds[index - 1]), getSortKey(siblingIds[index]), count);
+  // The last position is also after the deleted siblings, so that a restored sibling keeps its position.
+  const lower =
+    index === siblingIds.length ? tree.getLastSortKey(parentNodeId) : getSortKey(siblingIds[index - 1]);
+  const sortKeys = generateKeys(lower, getSortKey(siblingIds[index]), count);
   if (sortKeys) return { sortKeys, siblingChanges: [] };
 
   const siblingKeys = generateNKeysBetween(null, null, siblingIds.length + count);

@@ -89,6 +89,7 @@ export function createTaskTree(initialRows: Rows = { lists: [], tasks: [] }): Mu
     getListIds: () => listIds,
     getListId: (id) => getLocation(id)?.listId,
     getDepth: (id) => getLocation(id)?.depth ?? 0,
+    getLastSortKey: (id) => getEntry(id)?.children.at(-1)?.row.sortKey ?? null,
     getOpenTasksByDeadline: deadlineIndex.getOpenTasksByDeadline,
     getNextReminders: deadlineIndex.getNextReminders,
     getNextOpenTasks: (count, listId) => findNextOpenTasks(getEntries(listId ? [listId] : listIds), count),

@@ -60,6 +60,8 @@ export interface TaskTree extends RowSource {
   getListId(id: string): string | undefined;
   /** The number of ancestors: 0 for a list, 1 for a top-level task. */
   getDepth(id: string): number;
+  /** The greatest `sortKey` among the node's children, deleted ones included. */
+  getLastSortKey(id: string): string | null;
   /** True if the node or one of its ancestors is deleted or unknown. */
   isDeleted(id: string): boolean;
   /** Descendants in display order, each parent before its children. */
