@@ -78,6 +78,7 @@ test('the deadline indexes equal a scan of all tasks', () =>
         .sort((first, second) => first[0] - second[0] || first[1] - second[1]);
       const datedCount = openTasks.filter((task) => task.deadline).length;
 
+      expect(tree.getNextOpenTasks(1).map(getSortValues)).toEqual(expected.slice(0, 1));
       expect(tree.getNextOpenTasks(4).map(getSortValues)).toEqual(expected.slice(0, 4));
       expect(tree.getOpenTasksByDeadline({ end: new Date(2100, 0) }).map(getSortValues)).toEqual(
         expected.slice(0, datedCount),

@@ -33,13 +33,13 @@ interface BaseEntry<Kind, Row, Node> {
   /** See `getRank`. */
   rank: number;
   isAllDay: boolean;
-  /** The lowest rank among the subtree's all-day tasks. */
-  minAllDayRank: number;
-  /** The lowest rank among the subtree's timed and undated tasks. */
-  minTimedRank: number;
+  /** The subtree's open all-day task with the lowest rank; among equals, the first in display order. */
+  nextAllDayTask: TaskEntry | null;
+  /** The same among the subtree's timed and undated tasks. */
+  nextTimedTask: TaskEntry | null;
   /** True while `children` must be filtered and sorted again. */
   hasStaleChildren: boolean;
-  /** True while `totals` and the minimum ranks must be computed again. */
+  /** True while `totals` and the next tasks must be computed again. */
   isStale: boolean;
   staleChildCount: number;
 }
@@ -72,8 +72,8 @@ function createEntry<Kind, Row, Node>(kind: Kind, row: Row): BaseEntry<Kind, Row
     searchText: '',
     rank: Infinity,
     isAllDay: false,
-    minAllDayRank: Infinity,
-    minTimedRank: Infinity,
+    nextAllDayTask: null,
+    nextTimedTask: null,
     hasStaleChildren: false,
     isStale: false,
     staleChildCount: 0,

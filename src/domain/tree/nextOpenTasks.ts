@@ -1,45 +1,49 @@
 import type { Task } from '@/domain/types';
 
-import type { Entry } from './entry';
+import type { Entry, TaskEntry } from './entry';
 import { sortByDeadline } from './rank';
 
-/** One task, or a subtree whose best task has `rank`. */
-type Candidate = { rank: number; task: Task } | { rank: number; subtree: Entry };
+/** One task, or a whole `subtree` whose best task is `task`. */
+interface Candidate {
+  task: TaskEntry;
+  subtree?: Entry;
+}
 
 /**
  * Finds the `count` best tasks of one kind. Each candidate stands for at least one task of its rank, so only the
  * best `count` candidates are ever expanded.
  */
 function findBestTasks(roots: readonly Entry[], count: number, allDay: boolean): Task[] {
-  const rankField = allDay ? 'minAllDayRank' : 'minTimedRank';
+  const nextTaskField = allDay ? 'nextAllDayTask' : 'nextTimedTask';
   const tasks: Task[] = [];
   const candidates: Candidate[] = [];
 
   // A candidate goes before those of equal rank, so adding in reverse keeps ties in display order.
   function addCandidate(candidate: Candidate): void {
-    if (candidate.rank === Infinity) return;
     let index = 0;
-    while ((candidates[index]?.rank ?? Infinity) < candidate.rank) index += 1;
+    while ((candidates[index]?.task.rank ?? Infinity) < candidate.task.rank) index += 1;
     candidates.splice(index, 0, candidate);
     if (candidates.length > count - tasks.length) candidates.pop();
   }
 
   function addSubtrees(subtrees: readonly Entry[]): void {
     for (const subtree of [...subtrees].reverse()) {
-      if (!subtree.row.deleted) addCandidate({ rank: subtree[rankField], subtree });
+      const task = subtree[nextTaskField];
+      if (task && !subtree.row.deleted) addCandidate({ task, subtree });
     }
   }
 
   addSubtrees(roots);
   for (let best = candidates.shift(); best; best = candidates.shift()) {
-    if ('task' in best) {
-      tasks.push(best.task);
+    const { task, subtree } = best;
+    // The last result needs no other task of its subtree, so a `count` of 1 never descends.
+    if (!subtree || tasks.length === count - 1) {
+      tasks.push(task.row);
       continue;
     }
-    const entry = best.subtree;
-    addSubtrees(entry.children);
-    if (entry.kind === 'task' && entry.isAllDay === allDay) {
-      addCandidate({ rank: entry.rank, task: entry.row });
+    addSubtrees(subtree.children);
+    if (subtree.kind === 'task' && !subtree.row.done && subtree.isAllDay === allDay) {
+      addCandidate({ task: subtree });
     }
   }
   return tasks;

@@ -13,11 +13,12 @@ function refreshChildren(entry: Entry): void {
   entry.hasStaleChildren = false;
 }
 
-/** Computes the totals and minimum ranks. It runs for each ancestor of an edit, so it creates no objects. */
+/** Computes the totals and next tasks. It runs for each ancestor of an edit, so it creates no objects. */
 function rollUpChildren(entry: Entry): void {
   const { children, childIds, totals } = entry;
-  let minAllDayRank = entry.isAllDay ? entry.rank : Infinity;
-  let minTimedRank = entry.isAllDay ? Infinity : entry.rank;
+  const openTask = entry.kind === 'task' && !entry.row.done ? entry : null;
+  let nextAllDayTask = entry.isAllDay ? openTask : null;
+  let nextTimedTask = entry.isAllDay ? null : openTask;
   let progressSum = 0;
   let doneChildCount = 0;
   let descendantCount = childIds.length;
@@ -27,10 +28,10 @@ function rollUpChildren(entry: Entry): void {
 
   for (let index = 0; index < children.length; index++) {
     const child = children[index] as TaskEntry;
-    const { row, totals: childTotals } = child;
+    const { row, totals: childTotals, nextAllDayTask: allDayTask, nextTimedTask: timedTask } = child;
     if (row.deleted) continue;
-    if (child.minAllDayRank < minAllDayRank) minAllDayRank = child.minAllDayRank;
-    if (child.minTimedRank < minTimedRank) minTimedRank = child.minTimedRank;
+    if (allDayTask && (!nextAllDayTask || allDayTask.rank < nextAllDayTask.rank)) nextAllDayTask = allDayTask;
+    if (timedTask && (!nextTimedTask || timedTask.rank < nextTimedTask.rank)) nextTimedTask = timedTask;
     progressSum += childTotals.progress;
     if (row.done || childTotals.doneLeafCount === childTotals.leafCount) doneChildCount += 1;
     descendantCount += childTotals.descendantCount;
@@ -43,8 +44,8 @@ function rollUpChildren(entry: Entry): void {
     doneLeafCount = entry.row.done ? 1 : 0;
   }
 
-  entry.minAllDayRank = minAllDayRank;
-  entry.minTimedRank = minTimedRank;
+  entry.nextAllDayTask = nextAllDayTask;
+  entry.nextTimedTask = nextTimedTask;
   totals.progress = childIds.length === 0 ? doneLeafCount : progressSum / childIds.length;
   totals.doneChildCount = doneChildCount;
   totals.descendantCount = descendantCount;
