@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 
+const TRANSPARENT = 'rgba(0, 0, 0, 0)';
 const TITLES = ['Measure', 'Paint', 'Tile', 'Clean'];
 
 /** Returns `count` titles of one to three lines. */
@@ -26,6 +27,25 @@ test.describe('swipe', () => {
 
     await device.touch.moveBy(-240);
     await expect.poll(getRowX).toBeLessThan(-100);
+  });
+
+  test('a swiped row loses its pressed highlight', async ({ device }) => {
+    await openList(device);
+    await device.touch.press(device.getRow('Paint'));
+    await expect(device.getRow('Paint')).not.toHaveCSS('background-color', TRANSPARENT);
+
+    await device.touch.moveBy(60);
+
+    await expect(device.getRow('Paint')).toHaveCSS('background-color', TRANSPARENT);
+  });
+
+  test('the panel is disarmed once the row has returned', async ({ device }) => {
+    await openList(device);
+
+    await device.touch.swipeRight(device.getRow('Paint'));
+    await expect(device.getButton('Undo')).toBeVisible();
+
+    await expect(device.page.getByTestId('swipe-leading-armed')).toHaveCSS('opacity', '0');
   });
 
   test('a swipe from the screen edge does not move the row', async ({ device }) => {
@@ -58,6 +78,18 @@ test.describe('swipe', () => {
     const undoBox = await device.getButton('Undo').boundingBox();
     const quickAddBox = await device.getTextbox('New task').boundingBox();
     expect(undoBox.y + undoBox.height).toBeLessThanOrEqual(quickAddBox.y);
+  });
+
+  test('the snackbar does not cover the last row of a long level', async ({ device }) => {
+    await openList(device, createMixedTitles(30));
+    await device.addTask('Last box');
+    await expect(device.getRow('Last box')).toBeInViewport({ ratio: 1 });
+
+    await device.touch.swipeRight(device.getRow('Last box'));
+
+    const undoBox = await device.getButton('Undo').boundingBox();
+    const rowBox = await device.getRow('Last box').boundingBox();
+    expect(rowBox.y + rowBox.height).toBeLessThanOrEqual(undoBox.y);
   });
 
   test('a swipe down on a sheet asks about unsaved changes', async ({ device }) => {

@@ -1,4 +1,4 @@
-import { LONG_PRESS_DELAY_MS } from '@/components/reorder/ReorderCell';
+import { LONG_PRESS_DELAY_MS } from '@/components/reorder/pressDelays';
 
 const TAP_TOLERANCE = 10;
 
@@ -19,6 +19,8 @@ export function installGestureSupport(): void {
     if (Math.max(distanceX, distanceY) <= TAP_TOLERANCE) return;
     const isLongPress = event.timeStamp - pressEvent.timeStamp > LONG_PRESS_DELAY_MS;
     gesture = isLongPress || distanceX > distanceY ? 'swipeOrDrag' : 'scroll';
+    // On a phone an active gesture cancels the press. In a browser only a scroll event does.
+    if (gesture === 'swipeOrDrag') document.dispatchEvent(new Event('scroll'));
   });
 
   // Otherwise a drag scrolls the page, and a swipe starts a fling that swallows the next tap.

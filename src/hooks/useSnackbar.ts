@@ -4,6 +4,9 @@ import type { LayoutChangeEvent } from 'react-native';
 
 import { useRuntime } from './useRuntime';
 
+/** The space after a list's last row that lets the row scroll above a two-line snackbar. */
+export const SNACKBAR_CLEARANCE = 80;
+
 /** Returns the function that shows `message` in the snackbar, with an Undo button when `undo` is given. */
 export function useShowMessage(): (message: string, undo?: () => void) => void {
   return useRuntime().snackbarStore.getState().showMessage;

@@ -5,8 +5,6 @@ import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { Collapsible } from '../Collapsible';
 import type { CustomAction } from '../getCustomActionProps';
 
-export const LONG_PRESS_DELAY_MS = 350;
-
 export interface ReorderRowProps {
   id: string;
   isFirst: boolean;

@@ -19,7 +19,8 @@ import { useReduceMotion } from '@/hooks/useReduceMotion';
 import { useServices } from '@/hooks/useRuntime';
 import { scales } from '@/theme';
 
-import { LONG_PRESS_DELAY_MS, ReorderCell, type ReorderRowComponent } from './ReorderCell';
+import { LONG_PRESS_DELAY_MS } from './pressDelays';
+import { ReorderCell, type ReorderRowComponent } from './ReorderCell';
 import { useRowLayout } from './useRowLayout';
 import { useScrollToRow } from './useScrollToRow';
 

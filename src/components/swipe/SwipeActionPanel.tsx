@@ -54,7 +54,7 @@ export function SwipeActionPanel({ side, action, offset, armedSide }: SwipeActio
   return (
     <Animated.View aria-hidden testID={`swipe-${side}`} style={[StyleSheet.absoluteFill, revealStyle]}>
       {renderContent(tint.background, tint.content)}
-      <Animated.View style={[StyleSheet.absoluteFill, armedStyle]}>
+      <Animated.View testID={`swipe-${side}-armed`} style={[StyleSheet.absoluteFill, armedStyle]}>
         {renderContent(armedBackground, theme.colors.onColor)}
       </Animated.View>
     </Animated.View>

@@ -41,6 +41,13 @@ export function SwipeRow({ id, leadingAction, trailingAction, children }: SwipeR
   const armedSide = useSharedValue<SwipeSide | null>(null);
   // Most rows are never swiped, so the panels mount on the first swipe.
   const [hasBeenSwiped, setHasBeenSwiped] = useState(false);
+  // Completing a task turns its leading action into "Reopen". The closing panel still names the action that ran.
+  const [triggeredLeadingAction, setTriggeredLeadingAction] = useState<SwipeAction | null>(null);
+
+  function showPanels(): void {
+    setHasBeenSwiped(true);
+    setTriggeredLeadingAction(null);
+  }
 
   function playThresholdHaptic(): void {
     haptics.play('light');
@@ -48,6 +55,7 @@ export function SwipeRow({ id, leadingAction, trailingAction, children }: SwipeR
 
   function triggerAction(side: SwipeSide): void {
     const action = side === 'leading' ? leadingAction : trailingAction;
+    if (side === 'leading') setTriggeredLeadingAction(action);
     requestAnimationFrame(() => action.onTrigger());
   }
 
@@ -58,7 +66,7 @@ export function SwipeRow({ id, leadingAction, trailingAction, children }: SwipeR
     .failOffsetY([-SCROLL_TOLERANCE, SCROLL_TOLERANCE])
     // The screen's edges belong to the system's back gesture.
     .hitSlop({ horizontal: -spacing.lg })
-    .onStart(() => scheduleOnRN(setHasBeenSwiped, true))
+    .onStart(() => scheduleOnRN(showPanels))
     .onUpdate((event) => {
       offset.set(event.translationX * directionSign);
       const side = getArmedSide(offset.get());
@@ -67,7 +75,7 @@ export function SwipeRow({ id, leadingAction, trailingAction, children }: SwipeR
     })
     .onEnd((_event, isCompleted) => {
       const side = isCompleted ? getArmedSide(offset.get()) : null;
-      const slideBack = withSpring(0, RETURN_SPRING);
+      const slideBack = withSpring(0, RETURN_SPRING, () => armedSide.set(null));
       if (side === 'trailing') {
         const slideOut = withTiming(-windowWidth, { duration: durations.short });
         offset.set(withSequence(slideOut, withDelay(durations.medium, slideBack)));
@@ -87,7 +95,12 @@ export function SwipeRow({ id, leadingAction, trailingAction, children }: SwipeR
       <View collapsable={false} style={styles.clip}>
         {hasBeenSwiped && (
           <>
-            <SwipeActionPanel side="leading" action={leadingAction} offset={offset} armedSide={armedSide} />
+            <SwipeActionPanel
+              side="leading"
+              action={triggeredLeadingAction ?? leadingAction}
+              offset={offset}
+              armedSide={armedSide}
+            />
             <SwipeActionPanel side="trailing" action={trailingAction} offset={offset} armedSide={armedSide} />
           </>
         )}

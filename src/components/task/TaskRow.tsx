@@ -15,9 +15,10 @@ import { RowHighlight } from './RowHighlight';
 import { TaskCheckbox } from './TaskCheckbox';
 import { CHECKBOX_COLUMN_WIDTH, TaskRowBody, type TaskRowContent } from './TaskRowBody';
 import { useDeleteNode } from './useDeleteNode';
-import { LONG_PRESS_DELAY_MS, type ReorderRowProps } from '../reorder/ReorderCell';
-import { Separator } from '../Separator';
 import { useToggleDone } from './useToggleDone';
+import { ROW_PRESS_DELAYS } from '../reorder/pressDelays';
+import type { ReorderRowProps } from '../reorder/ReorderCell';
+import { Separator } from '../Separator';
 import type { SwipeAction } from '../swipe/SwipeActionPanel';
 import { SwipeRow } from '../swipe/SwipeRow';
 
@@ -83,7 +84,7 @@ export function TaskRow({
           <PressableRow
             aria-label={joinPhrases([describeTask(node, depth, new Date(), formatter), content.path])}
             {...getCustomActionProps([toggleAction, deleteAction, editAction, ...moveActions])}
-            delayLongPress={LONG_PRESS_DELAY_MS}
+            {...ROW_PRESS_DELAYS}
             onLongPress={onLongPress}
             onPress={() => onPress(id)}
           >

@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { getCustomActionProps } from '@/components/getCustomActionProps';
 import { PressableRow } from '@/components/PressableRow';
-import { LONG_PRESS_DELAY_MS, type ReorderRowProps } from '@/components/reorder/ReorderCell';
+import { ROW_PRESS_DELAYS } from '@/components/reorder/pressDelays';
+import type { ReorderRowProps } from '@/components/reorder/ReorderCell';
 import type { SwipeAction } from '@/components/swipe/SwipeActionPanel';
 import { SwipeRow } from '@/components/swipe/SwipeRow';
 import { useDeleteNode } from '@/components/task/useDeleteNode';
@@ -61,7 +62,7 @@ export function ListCard({ id, isDragged, moveActions, onLongPress }: ReorderRow
               nextText,
             ])}
             {...getCustomActionProps([editAction, deleteAction, ...moveActions])}
-            delayLongPress={LONG_PRESS_DELAY_MS}
+            {...ROW_PRESS_DELAYS}
             onLongPress={onLongPress}
             onPress={() => openLevel(id)}
           >

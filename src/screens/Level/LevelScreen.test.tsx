@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import * as taskText from '@/i18n/taskText';
 import { enterText, finishTransitions, press, renderApp } from '@test/renderApp';
@@ -112,6 +113,29 @@ describe('rows', () => {
     await press('Paint', 'checkbox');
 
     expect(new Set(describeTask.mock.calls.map(([node]) => node.id))).toEqual(new Set(['Paint']));
+  });
+});
+
+describe('with the keyboard open', () => {
+  const setKeyboardVisible = (isVisible) =>
+    jest.mocked(useKeyboardState).mockImplementation((selector) => selector({ isVisible }));
+  const queryTitle = () => screen.queryByRole('heading', { name: 'Home' });
+
+  beforeEach(() => setKeyboardVisible(true));
+  afterEach(() => setKeyboardVisible(false));
+
+  test('the header is hidden while quick add has the focus', async () => {
+    await renderLevel();
+
+    fireEvent(screen.getByLabelText('New task'), 'focus');
+
+    expect(queryTitle()).toBeNull();
+  });
+
+  test('the header stays while another field has the focus', async () => {
+    await renderLevel();
+
+    expect(queryTitle()).toBeOnTheScreen();
   });
 });
 

@@ -26,6 +26,9 @@ export function LevelScreen({ route }: StaticScreenProps<LevelParams>): ReactEle
   const insets = useSafeAreaInsets();
   const list = useContainingList(nodeId);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const [isQuickAddFocused, setIsQuickAddFocused] = useState(false);
+  // The keyboard can also belong to a sheet, or to Search while it closes.
+  const isTyping = isKeyboardVisible && isQuickAddFocused;
   const scrollOffset = useSharedValue(0);
   const [addedTaskId, setAddedTaskId] = useState<string>();
   const { onAnchorLayout } = useSnackbarAnchor();
@@ -39,17 +42,17 @@ export function LevelScreen({ route }: StaticScreenProps<LevelParams>): ReactEle
   return (
     <AccentProvider color={list?.color ?? null}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.screen}>
-        <LevelTopBar nodeId={nodeId} scrollOffset={scrollOffset} isHeaderHidden={isKeyboardVisible} />
+        <LevelTopBar nodeId={nodeId} scrollOffset={scrollOffset} isHeaderHidden={isTyping} />
         <LevelTaskList
           nodeId={nodeId}
-          header={!isKeyboardVisible && <LevelHeader nodeId={nodeId} />}
+          header={!isTyping && <LevelHeader nodeId={nodeId} />}
           highlightedId={highlightedId}
           scrollTargetId={highlightedId ?? addedTaskId}
           scrollOffset={scrollOffset}
         />
         <View onLayout={onAnchorLayout} style={{ paddingBottom: insets.bottom }}>
           <WriteFailureBanner />
-          <QuickAdd nodeId={nodeId} onAdded={handleAdded} />
+          <QuickAdd nodeId={nodeId} onAdded={handleAdded} onFocusChange={setIsQuickAddFocused} />
         </View>
       </KeyboardAvoidingView>
     </AccentProvider>

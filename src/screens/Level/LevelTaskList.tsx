@@ -17,6 +17,7 @@ import { reorderTask } from '@/domain/edits';
 import { useLevelNavigation } from '@/hooks/useLevelNavigation';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useSettingsStore } from '@/hooks/useSettingsStore';
+import { SNACKBAR_CLEARANCE } from '@/hooks/useSnackbar';
 import { useTaskStore } from '@/hooks/useTaskStore';
 import { createStyles, spacing } from '@/theme';
 
@@ -125,6 +126,6 @@ export function LevelTaskList({
 const useStyles = createStyles(({ accent }) => ({
   container: { flex: 1 },
   overscroll: { position: 'absolute', width: '100%', backgroundColor: accent.tint },
-  content: { flexGrow: 1, paddingBottom: spacing.xs },
+  content: { flexGrow: 1, paddingBottom: SNACKBAR_CLEARANCE },
   header: { marginBottom: spacing.md },
 }));

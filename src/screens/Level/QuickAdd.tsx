@@ -23,10 +23,11 @@ interface QuickAddProps {
   nodeId: string;
   /** Receives the id of the level's last task. */
   onAdded: (taskId: string | undefined) => void;
+  onFocusChange: (isFocused: boolean) => void;
 }
 
 /** Adds tasks to the level without closing the keyboard. It is multiline so that a paste keeps its lines. */
-export function QuickAdd({ nodeId, onAdded }: QuickAddProps): ReactElement {
+export function QuickAdd({ nodeId, onAdded, onFocusChange }: QuickAddProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { accent } = useTheme();
@@ -43,12 +44,19 @@ export function QuickAdd({ nodeId, onAdded }: QuickAddProps): ReactElement {
     setError(null);
   }
 
+  // Voice entry can include a sign-in, which gives the level a new id after these functions were created.
+  function getCurrentNodeId(): string {
+    return taskStore.getState().mergedIds.get(nodeId) ?? nodeId;
+  }
+
   function reportAddedTask(): void {
-    onAdded(taskStore.getState().tree.getNode(nodeId)?.childIds.at(-1));
+    onAdded(taskStore.getState().tree.getNode(getCurrentNodeId())?.childIds.at(-1));
   }
 
   function addTask(title: string): void {
-    taskStore.getState().commitEdit((context) => createTask(context, { parentNodeId: nodeId, title }));
+    taskStore
+      .getState()
+      .commitEdit((context) => createTask(context, { parentNodeId: getCurrentNodeId(), title }));
     services.screenReader.announce(t('level.added', { title: shortenTitle(title) }));
     reportAddedTask();
   }
@@ -88,6 +96,8 @@ export function QuickAdd({ nodeId, onAdded }: QuickAddProps): ReactElement {
           multiline
           returnKeyType="done"
           submitBehavior="submit"
+          onFocus={() => onFocusChange(true)}
+          onBlur={() => onFocusChange(false)}
           onChangeText={handleChangeText}
           onSubmitEditing={text === '' ? () => inputRef.current?.blur() : submitText}
           style={styles.input}

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { press, renderApp } from '@test/renderApp';
@@ -30,6 +30,28 @@ test('a swipe to the right reopens a completed task', async () => {
   await swipeRow('Measure', [100]);
 
   expect(getCheckbox('Measure')).not.toBeChecked();
+});
+
+describe('the leading panel', () => {
+  const HIDDEN = { includeHiddenElements: true };
+  const getPanel = () => screen.getByTestId('swipe-leading-armed', HIDDEN);
+
+  test('still says Complete after it completed the task', async () => {
+    await renderLevel();
+
+    await swipeRow('Tile', [100]);
+
+    expect(within(getPanel()).getByText('Complete', HIDDEN)).toBeOnTheScreen();
+  });
+
+  test('says Reopen on the next swipe', async () => {
+    await renderLevel();
+    await swipeRow('Tile', [100]);
+
+    await swipeRow('Tile', [40]);
+
+    expect(within(getPanel()).getByText('Reopen', HIDDEN)).toBeOnTheScreen();
+  });
 });
 
 test('a long swipe to the left deletes a task', async () => {

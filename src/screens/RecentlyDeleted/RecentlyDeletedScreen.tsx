@@ -13,6 +13,7 @@ import { RETENTION_DAYS } from '@/domain/retention';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { useExitingIds } from '@/hooks/useExitingIds';
 import { useNow } from '@/hooks/useNow';
+import { SNACKBAR_CLEARANCE } from '@/hooks/useSnackbar';
 import { useTaskStore } from '@/hooks/useTaskStore';
 import { spacing } from '@/theme';
 
@@ -20,7 +21,7 @@ import { DeletedRow } from './DeletedRow';
 
 export function RecentlyDeletedScreen(): ReactElement {
   const { t } = useTranslation();
-  const paddingBottom = useBottomPadding();
+  const paddingBottom = useBottomPadding() + SNACKBAR_CLEARANCE;
   const now = useNow();
   const ids = useTaskStore(useShallow(({ tree }) => getRestorableIds(tree, now)));
   const { renderedIds, exitingIds } = useExitingIds(ids);

@@ -31,7 +31,6 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
             <SectionAction
               label={t('search.clearRecent')}
               accessibilityLabel={t('search.clearRecentLabel')}
-
               onPress={() => updateDeviceSettings({ recentSearches: [] })}
             />
           </SectionHeading>

@@ -11,6 +11,7 @@ import { MAX_SEARCH_RESULTS, searchTree } from '@/domain/search';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { useFormatter } from '@/hooks/useFormatter';
+import { SNACKBAR_CLEARANCE } from '@/hooks/useSnackbar';
 import { useTreeQuery } from '@/hooks/useTreeQuery';
 import { shortenTitle } from '@/i18n/shortenTitle';
 import { spacing } from '@/theme';
@@ -24,7 +25,7 @@ interface SearchResultsProps extends Pick<SearchResultRowProps, 'query' | 'onOpe
 export function SearchResults({ query, onOpen, onClear }: SearchResultsProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const paddingBottom = useBottomPadding();
+  const paddingBottom = useBottomPadding() + SNACKBAR_CLEARANCE;
   const { results, isCapped } = useTreeQuery(useCallback((tree) => searchTree(tree, query), [query]));
   useAnnouncement(t('search.resultCount', { count: results.length }));
 

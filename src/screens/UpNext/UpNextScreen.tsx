@@ -18,6 +18,7 @@ import { useLevelNavigation } from '@/hooks/useLevelNavigation';
 import { useNow } from '@/hooks/useNow';
 import { usePathText } from '@/hooks/usePathText';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { SNACKBAR_CLEARANCE } from '@/hooks/useSnackbar';
 import { useTaskStore } from '@/hooks/useTaskStore';
 import { spacing } from '@/theme';
 
@@ -72,7 +73,7 @@ const UpNextTaskRow = memo(function UpNextTaskRow({
 export function UpNextScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const paddingBottom = useBottomPadding();
+  const paddingBottom = useBottomPadding() + SNACKBAR_CLEARANCE;
   const refreshControl = useRefreshControl();
   const now = useNow();
   const rowIds = useTaskStore(useShallow(({ tree }) => getRowIds(tree, now)));
