@@ -1,8 +1,10 @@
 import gc
 import logging
 import os
+from importlib import import_module
 
 from channels.routing import ProtocolTypeRouter, URLRouter
+from django.conf import settings
 from django.core.asgi import get_asgi_application
 
 from api.middleware import ignore_request_charset
@@ -18,6 +20,9 @@ from sync.routing import websocket_urlpatterns  # noqa: E402
 application = ProtocolTypeRouter(
     {"http": http_application, "websocket": URLRouter(websocket_urlpatterns)}
 )
+
+# Django would otherwise import the views during a worker's first request.
+import_module(settings.ROOT_URLCONF)
 
 # A push or pull allocates tens of thousands of short-lived objects. Collecting less often, and
 # never scanning what start-up loaded, saves tens of milliseconds per request.

@@ -40,12 +40,23 @@ REDIS_URL = read_required("REDIS_URL")
 CACHES["default"] = {
     "BACKEND": "django.core.cache.backends.redis.RedisCache",
     "LOCATION": REDIS_URL,
-    "OPTIONS": {"socket_connect_timeout": 1, "socket_timeout": 1},
+    "OPTIONS": {
+        "pool_class": "config.redis_pool.SharedConnectionPool",
+        "socket_connect_timeout": 1,
+        "socket_timeout": 1,
+    },
 }
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
-        "CONFIG": {"hosts": [REDIS_URL]},
+        "CONFIG": {
+            # The default socket_timeout expires during the layer's blocking pop, which closes idle
+            # WebSockets. With a longer one, a closed WebSocket's task can ignore its cancellation
+            # on Python 3.11 and block shutdown. TCP keepalive detects a dead connection instead.
+            "hosts": [{"address": REDIS_URL, "socket_timeout": None}],
+            # All WebSockets of a process share one queue, which drops messages past its capacity.
+            "capacity": 10_000,
+        },
     }
 }
 

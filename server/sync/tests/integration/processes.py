@@ -1,6 +1,7 @@
 """Child processes that listen on free loopback ports."""
 
 import asyncio
+import os
 import signal
 import socket
 import subprocess
@@ -35,14 +36,24 @@ class Process:
     async def start(self):
         with self.log_path.open("w") as log_file:
             self.popen = subprocess.Popen(
-                self.command, stdout=log_file, stderr=subprocess.STDOUT, **self.popen_options
+                self.command,
+                stdout=log_file,
+                stderr=subprocess.STDOUT,
+                process_group=0,
+                **self.popen_options,
             )
         await wait_until(self._is_ready)
 
     def stop(self, stop_signal=signal.SIGINT):
-        if self.popen is not None:
-            self.popen.send_signal(stop_signal)
+        """Raises TimeoutExpired, after killing the process and its children, if it hangs."""
+        if self.popen is None:
+            return
+        self.popen.send_signal(stop_signal)
+        try:
             self.popen.wait(TIMEOUT_SECONDS)
+        except subprocess.TimeoutExpired:
+            os.killpg(self.popen.pid, signal.SIGKILL)
+            raise
 
     def _is_ready(self):
         log = self.log_path.read_text()

@@ -1,18 +1,20 @@
 """Runs the release settings as two server processes with Redis. Needs `redis-server` on PATH."""
 
 import asyncio
+from contextlib import AsyncExitStack
 from datetime import timedelta
 
 import pytest
 from channels.db import database_sync_to_async
 from django.db import connection
 from django.utils import timezone
+from redis import Redis
 
 from config.tests.release_environment import create_release_environment
 from sync.tests.changes import build_list_create, build_task_create, generate_id
 from sync.tests.integration.client import SyncClient
 from sync.tests.integration.deployment import Deployment, build_database_url
-from sync.tests.integration.processes import TIMEOUT_SECONDS
+from sync.tests.integration.processes import TIMEOUT_SECONDS, wait_until
 from tasks.models import Task
 
 pytestmark = [pytest.mark.integration, pytest.mark.django_db(transaction=True)]
@@ -43,6 +45,20 @@ async def devices(deployment):
         yield first_device, second_device
 
 
+@pytest.fixture
+def redis(deployment):
+    with Redis.from_url(deployment.environment["REDIS_URL"]) as client:
+        yield client
+
+
+def count_blocking_pops(redis):
+    return redis.info("commandstats").get("cmdstat_bzpopmin", {"calls": 0})["calls"]
+
+
+def count_accepted_connections(redis):
+    return redis.info("stats")["total_connections_received"]
+
+
 async def create_task(device, **payload):
     list_id, task_id = generate_id(), generate_id()
     await device.push(
@@ -65,6 +81,44 @@ async def test_edit_through_one_process_reaches_a_device_on_the_other(devices):
         await pull_after_notification(reader, socket)
 
     assert reader.task_ids == {task_id}
+
+
+async def test_idle_socket_stays_open_after_a_blocking_pop_times_out(redis, devices):
+    writer, reader = devices
+    async with reader.open_socket() as socket:
+        await pull_after_notification(reader, socket)
+        await wait_until(lambda: count_blocking_pops(redis) > 1)
+
+        task_id = await create_task(writer)
+        await pull_after_notification(reader, socket)
+
+    assert reader.task_ids == {task_id}
+
+
+async def test_server_with_open_sockets_shuts_down(deployment):
+    [access_token] = deployment.create_access_tokens(account_count=1)
+    uvicorn, address = await deployment.start_uvicorn()
+    async with (
+        SyncClient(address=address, access_token=access_token) as device,
+        AsyncExitStack() as sockets,
+    ):
+        for _ in range(200):
+            socket = await sockets.enter_async_context(device.open_socket())
+            await socket.recv()
+
+        await asyncio.to_thread(uvicorn.stop)
+
+    assert "Finished server process" in uvicorn.log_path.read_text()
+
+
+async def test_consecutive_requests_share_a_redis_connection(redis, devices):
+    device, _ = devices
+    await device.pull()
+    expected_count = count_accepted_connections(redis)
+
+    await device.pull()
+
+    assert count_accepted_connections(redis) == expected_count
 
 
 async def test_purge_scheduled_by_celery_beat_reaches_a_connected_device(deployment, devices):
