@@ -36,7 +36,7 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { screenReader } = useServices();
-  const headerRef = useRef<View>(null);
+  const headingRef = useRef<View>(null);
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
 
@@ -51,7 +51,7 @@ export function Sheet({
     });
 
   function handleShown(): void {
-    if (headerRef.current) screenReader.moveFocus(headerRef.current);
+    if (headingRef.current) screenReader.moveFocus(headingRef.current);
     onShown?.();
   }
 
@@ -72,19 +72,15 @@ export function Sheet({
         >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false}>
-              <View style={styles.handle} />
-              <View
-                ref={headerRef}
-                accessible={!header}
-                role={header ? undefined : 'heading'}
-                collapsable={false}
-              >
-                {header ?? (
+              <View ref={headingRef} accessible role="heading" aria-label={title}>
+                <View style={styles.handle} />
+                {!header && (
                   <Text variant="titleSmall" numberOfLines={4} style={styles.title}>
                     {title}
                   </Text>
                 )}
               </View>
+              {header}
             </View>
           </GestureDetector>
           {hasCustomBody ? (
