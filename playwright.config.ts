@@ -23,8 +23,9 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
-    { name: 'flows', testMatch: '*.spec.ts', testIgnore: 'screenshots/*' },
+    { name: 'flows', testMatch: '*.spec.ts', testIgnore: ['screenshots/*', 'timings/*'] },
     { name: 'screenshots', testMatch: 'screenshots/*.spec.ts' },
+    { name: 'timings', testMatch: 'timings/*.spec.ts', workers: 1, timeout: 600_000 },
   ],
   webServer: [
     {
