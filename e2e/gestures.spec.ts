@@ -70,6 +70,16 @@ test.describe('swipe', () => {
     await expect(device.getRow('Home')).toContainText('0 of 30 done');
   });
 
+  test('Undo returns a deleted row to its position and size', async ({ device }) => {
+    await openList(device);
+    const expectedBox = await device.getRow('Paint').boundingBox();
+    await device.touch.swipeLeft(device.getRow('Paint'));
+
+    await device.tapButton('Undo');
+
+    await expect.poll(() => device.getRow('Paint').boundingBox()).toEqual(expectedBox);
+  });
+
   test('the snackbar stays above quick add', async ({ device }) => {
     await openList(device);
 
@@ -108,6 +118,17 @@ test.describe('drag', () => {
     await openList(device);
 
     await device.touch.drag(device.getRow('Measure'), 110);
+
+    await expect.poll(() => device.getTaskTitles()).toEqual(['Paint', 'Tile', 'Measure', 'Clean']);
+  });
+
+  test('a drag that drifts sideways deletes nothing', async ({ device }) => {
+    await openList(device);
+    await device.touch.longPress(device.getRow('Measure'));
+
+    await device.touch.moveBy(-180);
+    await device.touch.moveBy(0, 110);
+    await device.touch.release();
 
     await expect.poll(() => device.getTaskTitles()).toEqual(['Paint', 'Tile', 'Measure', 'Clean']);
   });

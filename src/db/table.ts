@@ -38,9 +38,11 @@ export function defineTable<Row>(tableName: string, fieldTypes: FieldTypes<Row>)
   const selectPageSql = `
     SELECT json_group_array(json_array(${columns})) AS json, max(row_id) AS lastRowId
     FROM (SELECT rowid AS row_id, * FROM ${tableName} WHERE rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_STATEMENT})`;
+  // Without MATERIALIZED, SQLite serializes a row's JSON again for each column.
   const upsertSql = `
+    WITH tuples AS MATERIALIZED (SELECT jsonb(value) AS tuple FROM json_each(?))
     INSERT OR REPLACE INTO ${tableName} (${columns})
-    SELECT ${fields.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`;
+    SELECT ${fields.map((_, index) => `tuple ->> ${index}`).join(', ')} FROM tuples`;
 
   function decodeRow(tuple: SqlValue[]): Row {
     // A copy of one template gives all rows the same compact object layout.
