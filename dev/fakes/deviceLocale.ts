@@ -10,6 +10,7 @@ const DEFAULT_PREFERENCES: LocalePreferences = {
   regionCode: 'US',
   uses24HourClock: true,
   firstWeekday: 1,
+  timeZone: null,
 };
 
 interface FakeDeviceLocale extends DeviceLocale {
@@ -24,6 +25,7 @@ export const createFakeDeviceLocale: FakeFactory<FakeDeviceLocale> = ({ systemSt
 
   return {
     subscribe,
+    launchTimeZone: preferences.timeZone,
     getPreferences: () => preferences,
     setPreferences(changes) {
       preferences = { ...preferences, ...changes };

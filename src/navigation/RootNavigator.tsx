@@ -24,8 +24,8 @@ import { UpNextScreen } from '@/screens/UpNext/UpNextScreen';
 import { type Theme, useTheme } from '@/theme';
 
 import { Stack } from './routes';
+import { useAppReload } from './useAppReload';
 import { useDeepLinks } from './useDeepLinks';
-import { useLanguageSwitch } from './useLanguageSwitch';
 import { usePremiumNotices } from './usePremiumNotices';
 import { useReminderNavigation } from './useReminderNavigation';
 import { useSyncNotices } from './useSyncNotices';
@@ -41,7 +41,7 @@ function AppEventListeners(): null {
   useReminderNavigation();
   useSyncNotices();
   usePremiumNotices();
-  useLanguageSwitch();
+  useAppReload();
   return null;
 }
 

@@ -13,7 +13,7 @@ const returnToForeground = () => AppState.addEventListener.mock.lastCall[1]('act
 
 beforeEach(() => {
   getLocales.mockReturnValue([{ languageTag: 'ar-EG', regionCode: 'EG' }, { languageTag: 'en-US' }]);
-  getCalendars.mockReturnValue([{ uses24hourClock: false, firstWeekday: 7 }]);
+  getCalendars.mockReturnValue([{ uses24hourClock: false, firstWeekday: 7, timeZone: 'Africa/Cairo' }]);
 });
 
 test('reads the preferences, with Saturday as weekday 6', () => {
@@ -22,6 +22,7 @@ test('reads the preferences, with Saturday as weekday 6', () => {
     regionCode: 'EG',
     uses24HourClock: false,
     firstWeekday: 6,
+    timeZone: 'Africa/Cairo',
   });
 });
 
@@ -44,4 +45,14 @@ test('keeps the reference of unchanged preferences', () => {
   returnToForeground();
 
   expect(deviceLocale.getPreferences()).toBe(preferences);
+});
+
+test('keeps launchTimeZone when the time zone changes', () => {
+  const deviceLocale = createDeviceLocale();
+
+  getCalendars.mockReturnValue([{ timeZone: 'Asia/Tokyo' }]);
+  returnToForeground();
+
+  expect(deviceLocale.getPreferences().timeZone).toBe('Asia/Tokyo');
+  expect(deviceLocale.launchTimeZone).toBe('Africa/Cairo');
 });

@@ -10,9 +10,12 @@ export interface LocalePreferences {
   uses24HourClock: boolean;
   /** 0 is Sunday. */
   firstWeekday: Day;
+  timeZone: string | null;
 }
 
 export interface DeviceLocale {
+  /** The time zone that `Date` uses. Hermes keeps it until the app reloads. */
+  launchTimeZone: string | null;
   /** The result keeps its reference until a preference changes. */
   getPreferences(): LocalePreferences;
   /** Calls `listener` when a preference changes. Returns the unsubscribe function. */
@@ -27,10 +30,11 @@ function readPreferences(): LocalePreferences {
     regionCode: locales[0].regionCode,
     uses24HourClock: calendar.uses24hourClock ?? true,
     firstWeekday: ((calendar.firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY) as Day,
+    timeZone: calendar.timeZone,
   };
 }
 
 export function createDeviceLocale(): DeviceLocale {
   const { getValue, subscribe } = createSystemValue(readPreferences);
-  return { getPreferences: getValue, subscribe };
+  return { launchTimeZone: getValue().timeZone, getPreferences: getValue, subscribe };
 }

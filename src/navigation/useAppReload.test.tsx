@@ -113,6 +113,43 @@ describe('Arabic arriving by sync', () => {
   });
 });
 
+describe('a time zone change', () => {
+  async function changeTimeZone({ services }) {
+    act(() => services.deviceLocale.setPreferences({ timeZone: 'Asia/Tokyo' }));
+    await finishTransitions();
+  }
+
+  test('reloads once, in the same direction', async () => {
+    const app = await renderDevice();
+
+    await changeTimeZone(app);
+
+    expect(app.services.layoutDirection.reloads).toEqual(['ltr']);
+  });
+
+  test('returns to the level, with the text in quick add', async () => {
+    const app = await renderDevice();
+    await openLevel('Home');
+    await enterText('New task', 'Buy brushes');
+    await changeTimeZone(app);
+
+    await relaunchDevice(app, false);
+
+    expect(screen.getByDisplayValue('Buy brushes')).toBeOnTheScreen();
+  });
+
+  test('reloads only after an open sheet has closed', async () => {
+    const app = await renderDevice();
+    await press('New list');
+    await changeTimeZone(app);
+    expect(app.services.layoutDirection.reloads).toEqual([]);
+
+    await press('Cancel');
+
+    expect(app.services.layoutDirection.reloads).toEqual(['ltr']);
+  });
+});
+
 test.each([
   ['ar-EG', false, ['rtl']],
   ['ar-EG', true, []],

@@ -1,20 +1,21 @@
 import type { CoreStores } from './coreStores';
 
-const RELOAD_STATE_KEY = 'directionReload';
+const RELOAD_STATE_KEY = 'appReload';
 
-export interface DirectionReload {
+interface AppReload {
   isRtl: boolean;
-  returnsToSettings: boolean;
+  /** The navigation stack to return to. */
+  routes: { name: string; params?: object }[];
 }
 
-interface StoredReload extends DirectionReload {
+interface StoredReload extends AppReload {
   drafts: [nodeId: string, text: string][];
 }
 
 /** Stores all pending writes and the quick add drafts, then reloads. If a write fails, it rejects without reloading. */
-export async function startDirectionReload(
+export async function startAppReload(
   { services, writer, draftsByNodeId }: CoreStores,
-  reload: DirectionReload,
+  reload: AppReload,
 ): Promise<void> {
   const storedReload: StoredReload = { ...reload, drafts: [...draftsByNodeId] };
   writer.enqueue({ pairs: [[RELOAD_STATE_KEY, JSON.stringify(storedReload)]] });
@@ -23,11 +24,11 @@ export async function startDirectionReload(
 }
 
 /** Restores the drafts and returns the reload that caused this launch, or null after an ordinary launch. */
-export async function finishDirectionReload({
+export async function finishAppReload({
   services,
   writer,
   draftsByNodeId,
-}: CoreStores): Promise<DirectionReload | null> {
+}: CoreStores): Promise<AppReload | null> {
   const json = await services.keyValueStorage.getItem(RELOAD_STATE_KEY);
   if (json === null) return null;
 
