@@ -1,4 +1,4 @@
-import { createCalendar, getCalendars } from 'expo-calendar';
+import { createCalendar, ExpoCalendarEvent, getCalendars } from 'expo-calendar';
 import { Platform } from 'react-native';
 
 import { createDeviceCalendar } from './deviceCalendar';
@@ -7,6 +7,7 @@ jest.mock('expo-calendar', () => ({
   CalendarAccessLevel: { OWNER: 'owner' },
   EntityTypes: { EVENT: 'event' },
   SourceType: { LOCAL: 'local', CALDAV: 'caldav' },
+  ExpoCalendarEvent: { get: jest.fn() },
   createCalendar: jest.fn(),
   getCalendars: jest.fn(),
   getCalendarPermissions: async () => ({ granted: false, canAskAgain: false }),
@@ -33,17 +34,17 @@ function addNativeCalendar(details) {
   let createdCount = 0;
   const calendar = {
     ...details,
+    id: details.title,
     allowsModifications: true,
     listEvents: async (start, end) =>
       events.filter(
-        (event) =>
-          event.calendarTitle === details.title && event.startDate >= start && event.startDate <= end,
+        (event) => event.calendarId === details.title && event.startDate >= start && event.startDate <= end,
       ),
     async createEvent(fields) {
       const event = {
         ...fields,
         id: `event-${createdCount++}`,
-        calendarTitle: details.title,
+        calendarId: details.title,
         update: async (changes) => Object.assign(event, changes),
         delete: async () => events.splice(events.indexOf(event), 1),
       };
@@ -66,6 +67,11 @@ beforeEach(() => {
   addNativeCalendar({ title: 'Work', ownerAccount: 'alex@example.com' });
   getCalendars.mockImplementation(async () => calendars);
   createCalendar.mockImplementation(async (details) => addNativeCalendar(details));
+  ExpoCalendarEvent.get.mockImplementation(async (eventId) => {
+    const event = events.find(({ id }) => id === eventId);
+    if (!event || Platform.OS === 'ios') throw new TypeError(`No event has eventId=${eventId}`);
+    return event;
+  });
 });
 
 test('creates its calendar in iCloud on iOS, and in a local account on Android', async () => {
@@ -84,7 +90,7 @@ test('starts a timed event at the deadline', async () => {
 
   expect(events).toMatchObject([
     {
-      calendarTitle: 'Stepwell',
+      calendarId: 'Stepwell',
       startDate: new Date(EVENT.deadline),
       endDate: new Date('2028-07-20T08:30Z'),
     },
@@ -146,7 +152,7 @@ test('deletes its event', async () => {
 
 test('does not delete an event that was moved to another calendar', async () => {
   const savedEvent = await saveNewEvent(EVENT);
-  events[0].calendarTitle = 'Work';
+  events[0].calendarId = 'Work';
 
   await service.deleteEvent(savedEvent);
 
@@ -156,3 +162,21 @@ test('does not delete an event that was moved to another calendar', async () => 
 test('reports a blocked permission as denied', async () => {
   expect(await service.requestPermission()).toBe('denied');
 });
+
+if (Platform.OS === 'android') {
+  test('updates its event in a hidden calendar, whose events are not listed', async () => {
+    const savedEvent = await saveNewEvent(EVENT);
+    calendars[1].listEvents = async () => [];
+
+    await service.saveEvent({ ...EVENT, title: 'Sand' }, savedEvent);
+
+    expect(events).toMatchObject([{ title: 'Sand' }]);
+  });
+
+  test('does not treat a failed query as a deleted event', async () => {
+    const savedEvent = await saveNewEvent(EVENT);
+    ExpoCalendarEvent.get.mockRejectedValue(new Error('Query failed'));
+
+    await expect(service.deleteEvent(savedEvent)).rejects.toThrow('Query failed');
+  });
+}

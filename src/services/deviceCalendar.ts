@@ -6,7 +6,7 @@ import {
   createCalendar,
   EntityTypes,
   type ExpoCalendar,
-  type ExpoCalendarEvent,
+  ExpoCalendarEvent,
   getCalendarPermissions,
   getCalendars,
   getSourcesSync,
@@ -79,12 +79,26 @@ function listEventsNear(calendar: ExpoCalendar, deadline: string): Promise<ExpoC
   return calendar.listEvents(addDays(deadline, -SEARCH_RADIUS_DAYS), addDays(deadline, SEARCH_RADIUS_DAYS));
 }
 
-/** `ExpoCalendarEvent.get` is not used: it searches all calendars, and on iOS it expects another kind of id. */
+async function findAndroidEvent(eventId: string): Promise<ExpoCalendarEvent | undefined> {
+  try {
+    return await ExpoCalendarEvent.get(eventId);
+  } catch (error) {
+    // expo-calendar throws a TypeError for an unknown `eventId`.
+    if (error instanceof TypeError) return undefined;
+    throw error;
+  }
+}
+
 async function findSavedEvent(
   calendar: ExpoCalendar,
-  saved: SavedEvent,
+  { eventId, deadline }: SavedEvent,
 ): Promise<ExpoCalendarEvent | undefined> {
-  return (await listEventsNear(calendar, saved.deadline)).find(({ id }) => id === saved.eventId);
+  // On iOS, `ExpoCalendarEvent.get` does not accept an event's `id`.
+  if (Platform.OS === 'ios')
+    return (await listEventsNear(calendar, deadline)).find(({ id }) => id === eventId);
+  // Android lists no events of a calendar that the user has hidden.
+  const event = await findAndroidEvent(eventId);
+  return event?.calendarId === calendar.id ? event : undefined;
 }
 
 function getEventTimes(deadline: Deadline): { startDate: Date; endDate: Date; timeZone?: string } {
