@@ -25,6 +25,17 @@ test.each([
   expect(createFormatter(language, regionCode).formatNumber(1_234_567)).toBe(expected);
 });
 
+test('uses Latin digits where Intl ignores the numbering system', () => {
+  const regionalFormat = new Intl.NumberFormat('ar-KW');
+  const constructor = jest.spyOn(Intl, 'NumberFormat').mockReturnValue(regionalFormat);
+
+  const formatter = createFormatter('ar', 'KW');
+  constructor.mockRestore();
+
+  expect(regionalFormat.format(905)).toBe('٩٠٥');
+  expect(formatter.formatNumber(905)).toBe('905');
+});
+
 test('puts the percent sign first in Turkish', () => {
   expect(createFormatter('tr', 'TR').formatPercent(29)).toBe('%29');
 });

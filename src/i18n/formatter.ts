@@ -28,6 +28,12 @@ type DateStyle = keyof typeof DATE_STYLES;
 
 // Some Arabic regions default to the Islamic calendar and to Arabic-Indic digits.
 const GREGORIAN_WITH_LATIN_DIGITS = 'u-ca-gregory-nu-latn';
+const ARABIC_INDIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
+
+/** Hermes on iOS ignores the numbering system in a locale. */
+function convertToLatinDigits(text: string): string {
+  return text.replace(/[\u0660-\u0669]/g, (digit) => String(ARABIC_INDIC_DIGITS.indexOf(digit)));
+}
 
 function getCachedValue<Key, Value>(cache: Map<Key, Value>, key: Key, createValue: () => Value): Value {
   const value = cache.get(key) ?? createValue();
@@ -57,14 +63,14 @@ function createFormatter(locale: string, uses24HourClock: boolean): Formatter {
       options,
       () => new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }),
     );
-    return dateTimeFormat.format(getLocalTimeAsUtcMs(date));
+    return convertToLatinDigits(dateTimeFormat.format(getLocalTimeAsUtcMs(date)));
   }
 
   const formatDate = (date: Date, style: DateStyle): string => formatDateTime(date, DATE_STYLES[style]);
 
   return {
-    formatNumber: (value) => numberFormat.format(value),
-    formatPercent: (percent) => percentFormat.format(percent / 100),
+    formatNumber: (value) => convertToLatinDigits(numberFormat.format(value)),
+    formatPercent: (percent) => convertToLatinDigits(percentFormat.format(percent / 100)),
     formatTime: (date) => formatDateTime(date, timeOptions),
     formatDate,
     formatRelativeDay(date, now) {
