@@ -11,6 +11,7 @@ function startRecognition({ isAvailable = true } = {}) {
   Object.assign(Recognizer, {
     start: jest.fn(),
     abort: jest.fn(),
+    setAudioSessionActiveIOS: jest.fn(),
     isRecognitionAvailable: () => isAvailable,
     addListener(eventName, listener) {
       emitter.on(eventName, listener);
@@ -20,6 +21,7 @@ function startRecognition({ isAvailable = true } = {}) {
   const controller = new AbortController();
   const request = {
     locale: 'de-DE',
+    cancelsEcho: true,
     signal: controller.signal,
     onTranscript: jest.fn(),
     onVolume: jest.fn(),
@@ -29,11 +31,11 @@ function startRecognition({ isAvailable = true } = {}) {
 
 const buildResult = (transcript, isFinal) => ({ results: [{ transcript }], isFinal });
 
-test('starts with the locale and interim results', () => {
+test('starts with the locale, interim results and echo cancellation', () => {
   startRecognition();
 
   expect(Recognizer.start).toHaveBeenCalledWith(
-    expect.objectContaining({ lang: 'de-DE', interimResults: true }),
+    expect.objectContaining({ lang: 'de-DE', interimResults: true, iosVoiceProcessingEnabled: true }),
   );
 });
 
@@ -101,6 +103,27 @@ test('aborts again when the recognizer starts after the abort', () => {
 
   expect(Recognizer.abort).toHaveBeenCalledTimes(2);
 });
+
+if (Platform.OS === 'ios') {
+  test('lets other apps resume their audio when the recognition ends', () => {
+    const { emitter } = startRecognition();
+
+    emitter.emit('start');
+    emitter.emit('end');
+
+    expect(Recognizer.setAudioSessionActiveIOS).toHaveBeenCalledWith(false, {
+      notifyOthersOnDeactivation: true,
+    });
+  });
+
+  test('keeps the audio session when the previous recognition ends late', () => {
+    const { emitter } = startRecognition();
+
+    emitter.emit('end');
+
+    expect(Recognizer.setAudioSessionActiveIOS).not.toHaveBeenCalled();
+  });
+}
 
 if (Platform.OS === 'android') {
   test('reports a device without a recognizer', async () => {

@@ -22,6 +22,8 @@ const ERRORS_BY_CODE: Partial<Record<ExpoSpeechRecognitionErrorCode, SpeechError
 
 interface RecognitionRequest {
   locale: string;
+  /** Keeps what the device itself speaks out of the transcript. */
+  cancelsEcho: boolean;
   /** Aborting it stops the microphone. */
   signal: AbortSignal;
   /** Receives everything that has been recognized so far. */
@@ -37,6 +39,7 @@ export interface Speech extends PermissionSource {
 
 function runRecognition({
   locale,
+  cancelsEcho,
   signal,
   onTranscript,
   onVolume,
@@ -78,16 +81,32 @@ function runRecognition({
       lang: locale,
       interimResults: true,
       maxAlternatives: 1,
+      iosVoiceProcessingEnabled: cancelsEcho,
       volumeChangeEventOptions: { enabled: true, intervalMillis: VOLUME_INTERVAL_MS },
     });
   });
 }
 
+/** The recognizer leaves its audio session active, which keeps other apps' audio paused. */
+function releaseIosAudioSession(): void {
+  try {
+    Recognizer.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+  } catch {
+    // The session is still in use, and iOS deactivates it when it suspends the app.
+  }
+}
+
 export function createSpeech(): Speech {
   let latestSignal: AbortSignal | undefined;
-  // iOS ignores an abort that arrives while the recognizer is still being created.
+  let isStarting = false;
+
   Recognizer.addListener('start', () => {
+    isStarting = false;
+    // iOS ignores an abort that arrives while the recognizer is still being created.
     if (latestSignal?.aborted) Recognizer.abort();
+  });
+  Recognizer.addListener('end', () => {
+    if (Platform.OS === 'ios' && !isStarting) releaseIosAudioSession();
   });
 
   return {
@@ -100,7 +119,10 @@ export function createSpeech(): Speech {
       // On iOS this check covers only the device's own language, and `start` reports the cause itself.
       if (Platform.OS === 'android' && !Recognizer.isRecognitionAvailable()) return 'unavailable';
       latestSignal = request.signal;
-      return runRecognition(request);
+      isStarting = true;
+      const error = await runRecognition(request);
+      isStarting = false;
+      return error;
     },
   };
 }

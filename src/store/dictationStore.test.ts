@@ -9,7 +9,8 @@ function createDictation() {
       return null;
     }),
   };
-  return { speech, getState: createDictationStore(speech).getState };
+  const screenReader = { isEnabled: () => true, announce: jest.fn() };
+  return { speech, screenReader, getState: createDictationStore({ speech, screenReader }).getState };
 }
 
 test('appends speech to corrected text', async () => {
@@ -19,6 +20,22 @@ test('appends speech to corrected text', async () => {
   await getState().startListening(['en-US']);
 
   expect(getState()).toMatchObject({ status: 'stopped', text: 'Today: buy paint', error: null });
+});
+
+test('announces only the final transcript', async () => {
+  const { screenReader, getState } = createDictation();
+
+  await getState().startListening(['en-US']);
+
+  expect(screenReader.announce.mock.calls).toEqual([['buy paint']]);
+});
+
+test('requests echo cancellation while the screen reader is on', async () => {
+  const { speech, getState } = createDictation();
+
+  await getState().startListening(['en-US']);
+
+  expect(speech.recognizeSpeech).toHaveBeenCalledWith(expect.objectContaining({ cancelsEcho: true }));
 });
 
 test('falls back to the next locale when one is unsupported', async () => {

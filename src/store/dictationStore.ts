@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Speech, SpeechError } from '@/services/speech';
+import type { SpeechError } from '@/services/speech';
+import type { Services } from '@/services/types';
 
 interface DictationState {
   /** "starting" lasts while the permission is being requested. */
@@ -22,7 +23,10 @@ interface DictationState {
 export type DictationStore = StoreApi<DictationState>;
 
 /** Creates the state of one voice entry. */
-export function createDictationStore(speech: Speech): DictationStore {
+export function createDictationStore({
+  speech,
+  screenReader,
+}: Pick<Services, 'speech' | 'screenReader'>): DictationStore {
   let abortController: AbortController | undefined;
 
   return createStore<DictationState>((set, get) => {
@@ -35,6 +39,7 @@ export function createDictationStore(speech: Speech): DictationStore {
         set({ status: 'listening', usesFallbackLocale: index > 0 });
         const error = await speech.recognizeSpeech({
           locale,
+          cancelsEcho: screenReader.isEnabled(),
           signal,
           onTranscript: (transcript) => set({ text: `${earlierText} ${transcript}`.trim() }),
           onVolume: (volume) => set({ volume }),
@@ -59,7 +64,9 @@ export function createDictationStore(speech: Speech): DictationStore {
         const { signal } = abortController;
         set({ status: 'starting', error: null, volume: 0 });
         const error = await recognizeSpeech(locales, signal).catch(() => 'failed' as const);
-        if (!signal.aborted) set({ status: 'stopped', error });
+        if (signal.aborted) return;
+        set({ status: 'stopped', error });
+        if (error === null) screenReader.announce(get().text);
       },
 
       stopListening() {

@@ -84,7 +84,7 @@ export function TranscriptForm({
 }
 
 const styles = StyleSheet.create({
-  transcript: { minHeight: 2 * sizes.row, maxHeight: 4 * sizes.row, textAlignVertical: 'top' },
+  transcript: { minHeight: 2 * sizes.row, textAlignVertical: 'top' },
   stoppedControls: {
     flexDirection: 'row',
     flexWrap: 'wrap',

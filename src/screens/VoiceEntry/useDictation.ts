@@ -7,7 +7,7 @@ import { createDictationStore, type DictationStore } from '@/store/dictationStor
 /** Starts listening on mount, and stops the microphone on unmount and in the background. */
 export function useDictation(): { store: DictationStore; startListening: () => void } {
   const { services, settingsStore } = useRuntime();
-  const [store] = useState(() => createDictationStore(services.speech));
+  const [store] = useState(() => createDictationStore(services));
 
   const startListening = useCallback(() => {
     const { speechLocale } = settingsStore.getState().settings;
