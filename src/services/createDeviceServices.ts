@@ -25,6 +25,7 @@ import type { Services } from './types';
 import { createWidget } from './widget';
 
 export function createDeviceServices(config = getAppConfig()): Services {
+  const deviceLocale = createDeviceLocale();
   return {
     config,
     createId: randomUUID,
@@ -37,7 +38,7 @@ export function createDeviceServices(config = getAppConfig()): Services {
     billing: createBilling(),
     datePicker: createDatePicker(),
     deviceCalendar: createDeviceCalendar(),
-    deviceLocale: createDeviceLocale(),
+    deviceLocale,
     files: createFiles(),
     haptics: createHaptics(),
     identity: createIdentity(config),
@@ -49,6 +50,6 @@ export function createDeviceServices(config = getAppConfig()): Services {
     secureStorage: createSecureStorage(),
     speech: createSpeech(),
     textSharing: createTextSharing(),
-    widget: createWidget(),
+    widget: createWidget(deviceLocale),
   };
 }

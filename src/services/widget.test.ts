@@ -44,22 +44,24 @@ function collectValues(tree, key) {
 
 if (Platform.OS === 'ios') {
   /** Evaluates the compiled layout with only the globals that the widget extension has. */
-  function renderLayout(content, colorScheme = 'light') {
+  function renderLayout(content, { colorScheme = 'light', isSystemRtl = false } = {}) {
     createWidget();
     const [, layoutSource] = createExpoWidget.mock.lastCall;
     const jsxRuntime = jest.requireActual('../../node_modules/expo-widgets/bundle/jsx-runtime-stub');
-    return runInNewContext(`(${layoutSource})`, { ...swiftUi, ...modifiers, ...jsxRuntime })(content, {
-      colorScheme,
-    });
+    const layout = runInNewContext(`(${layoutSource})`, { ...swiftUi, ...modifiers, ...jsxRuntime });
+    return layout({ ...content, isSystemRtl }, { colorScheme });
   }
 
-  test('passes the timeline to the widget extension', async () => {
+  test('passes the timeline and the system direction to the widget extension', async () => {
     const content = buildContent(['Paint']);
+    const deviceLocale = { getPreferences: () => ({ languageTags: ['ar-EG'] }) };
 
-    await createWidget().setTimeline([{ startMs: 5000, content }]);
+    await createWidget(deviceLocale).setTimeline([{ startMs: 5000, content }]);
 
     const { updateTimeline } = createExpoWidget.mock.results.at(-1).value;
-    expect(updateTimeline).toHaveBeenCalledWith([{ date: new Date(5000), props: content }]);
+    expect(updateTimeline).toHaveBeenCalledWith([
+      { date: new Date(5000), props: { ...content, isSystemRtl: true } },
+    ]);
   });
 
   test('draws each task as a link', () => {
@@ -69,12 +71,24 @@ if (Platform.OS === 'ios') {
     expect(collectValues(tree, 'destination')).toEqual(['stepwell://task/Paint', 'stepwell://task/Sand']);
   });
 
+  test.each([
+    [true, false, ['Up next', 'Late', 'Paint']],
+    [false, true, ['Up next', 'Late', 'Paint']],
+    [true, true, ['Up next', 'Paint', 'Late']],
+  ])('orders a row for isRtl=%s and isSystemRtl=%s', (isRtl, isSystemRtl, expectedTexts) => {
+    const tree = renderLayout(buildContent(['Paint'], isRtl), { isSystemRtl });
+
+    expect(collectValues(tree, 'text')).toEqual(expectedTexts);
+  });
+
   test('draws the empty state', () => {
     expect(collectValues(renderLayout(buildContent([])), 'text')).toEqual(['Up next', 'All done']);
   });
 
   test('uses the dark background in the dark scheme', () => {
-    expect(JSON.stringify(renderLayout(buildContent([]), 'dark').props.modifiers)).toContain(COLOR.dark);
+    expect(JSON.stringify(renderLayout(buildContent([]), { colorScheme: 'dark' }).props.modifiers)).toContain(
+      COLOR.dark,
+    );
   });
 
   test('draws the placeholder, which has no content', () => {

@@ -3,9 +3,12 @@ import { createWidget as createExpoWidget } from 'expo-widgets';
 import { Platform } from 'react-native';
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
 
+import { findSupportedLanguage, isRtlLanguage } from '@/domain/language';
 import { renderAndroidWidget } from '@/widgets/AndroidWidget';
 import { IosWidget } from '@/widgets/IosWidget';
 import { WIDGET_NAME, type WidgetContent, type WidgetEntry } from '@/widgets/types';
+
+import type { DeviceLocale } from './deviceLocale';
 
 const TIMELINE_KEY = 'widgetTimeline';
 
@@ -19,12 +22,16 @@ export interface Widget {
   registerRenderer(createTimeline: () => Promise<void>): void;
 }
 
-function createIosWidget(): Widget {
+function createIosWidget(deviceLocale: DeviceLocale): Widget {
   const widget = createExpoWidget(WIDGET_NAME, IosWidget);
   return {
     setTimeline(entries) {
+      const isSystemRtl = isRtlLanguage(findSupportedLanguage(deviceLocale.getPreferences().languageTags));
       widget.updateTimeline(
-        entries.map(({ startMs, content }) => ({ date: new Date(startMs), props: content })),
+        entries.map(({ startMs, content }) => ({
+          date: new Date(startMs),
+          props: { ...content, isSystemRtl },
+        })),
       );
       return Promise.resolve();
     },
@@ -61,6 +68,6 @@ function createAndroidWidget(): Widget {
   };
 }
 
-export function createWidget(): Widget {
-  return Platform.OS === 'ios' ? createIosWidget() : createAndroidWidget();
+export function createWidget(deviceLocale: DeviceLocale): Widget {
+  return Platform.OS === 'ios' ? createIosWidget(deviceLocale) : createAndroidWidget();
 }
