@@ -63,6 +63,7 @@ const androidWidgets: WithAndroidWidgetsParams = {
       name: WIDGET_NAME,
       label: '@string/widget_name',
       description: english.widgetDescription,
+      previewImage: './assets/widget-preview.png',
       minWidth: '110dp',
       minHeight: '110dp',
       targetCellWidth: 2,
@@ -81,6 +82,7 @@ const config: ExpoConfig = {
   version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
+  primaryColor: BRAND_COLOR,
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales,
@@ -111,7 +113,10 @@ const config: ExpoConfig = {
     'expo-background-task',
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-calendar', { calendarPermission: english.calendarPermission, remindersPermission: false }],
-    ['expo-localization', { supportedLocales: Object.keys(nativeStrings) }],
+    [
+      'expo-localization',
+      { supportedLocales: { ios: Object.keys(nativeStrings), android: Object.keys(locales) } },
+    ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
