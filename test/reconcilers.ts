@@ -58,7 +58,7 @@ export async function startDevice(tree = {}) {
         ...services,
         ...connectStorage(storage),
       });
-      await bindLanguage(coreStores);
+      bindLanguage(coreStores);
       Object.assign(device, coreStores, await openDeviceStores(coreStores));
       stopReconcilers = startReconcilers(device);
       await waitForReconcile();

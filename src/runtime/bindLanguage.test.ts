@@ -11,7 +11,7 @@ async function startDevice(preferences) {
   const { settingsStore } = await (await createTestStorage()).openStores();
   const deviceLocale = createFakeDeviceLocale({ systemStorage: createMemoryStorage() });
   deviceLocale.setPreferences(preferences);
-  await bindLanguage({ settingsStore, services: { deviceLocale } });
+  bindLanguage({ settingsStore, services: { deviceLocale } });
   return { deviceLocale, updateSettings: settingsStore.getState().updateSettings };
 }
 

@@ -1,25 +1,27 @@
 import type { Services } from '@/services/types';
+import { createHolidayStore, type HolidayStore } from '@/store/holidayStore';
 
 import { type AccountStores, openAccountStores, startSync } from './accountStores';
 import { bindLanguage } from './bindLanguage';
 import { type CoreStores, openCoreStores } from './coreStores';
 import { type DeviceStores, openDeviceStores, startReconcilers } from './deviceStores';
-import { type HolidayStores, openHolidayStores } from './holidayStores';
 import { openPremiumStores, type PremiumStores, startPremium } from './premiumStores';
 
 /** The app without its UI. The screens and the background tasks share one instance. */
-export interface Runtime extends CoreStores, AccountStores, PremiumStores, DeviceStores, HolidayStores {}
+export interface Runtime extends CoreStores, AccountStores, PremiumStores, DeviceStores {
+  holidayStore: HolidayStore;
+}
 
 async function createRuntime(services: Services): Promise<Runtime> {
   const coreStores = await openCoreStores(services);
-  await bindLanguage(coreStores);
+  bindLanguage(coreStores);
   const stores = { ...coreStores, ...(await openAccountStores(coreStores)) };
 
   return {
     ...stores,
     ...(await openPremiumStores(stores)),
     ...(await openDeviceStores(stores)),
-    ...(await openHolidayStores(stores)),
+    holidayStore: createHolidayStore(stores),
   };
 }
 
