@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { joinPhrases } from '@/i18n/joinPhrases';
-import { createStyles, opacities, radii, spacing, spring, useTheme } from '@/theme';
+import { createStyles, opacities, radii, sizes, spacing, spring, useTheme } from '@/theme';
 
 import { PressableRow } from './PressableRow';
 import { RowContent, type RowContentProps } from './RowContent';
@@ -35,7 +35,7 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowP
     >
       <RowContent {...content}>
         <View style={[styles.track, isOn && styles.trackOn, isDisabled && styles.disabled]}>
-          <Animated.View style={[styles.thumb, thumbStyle]} />
+          <Animated.View style={[styles.thumb, isOn && styles.thumbOn, thumbStyle]} />
         </View>
       </RowContent>
     </PressableRow>
@@ -45,11 +45,19 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowP
 const useStyles = createStyles(({ colors, accent }) => ({
   track: {
     width: THUMB_SIZE + THUMB_TRAVEL + 2 * spacing.xs,
-    padding: spacing.xs,
+    padding: spacing.xs - sizes.borderStrong,
+    borderRadius: radii.round,
+    borderWidth: sizes.borderStrong,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.controlBackground,
+  },
+  trackOn: { borderColor: accent.main, backgroundColor: accent.main },
+  disabled: { opacity: opacities.disabled },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
     borderRadius: radii.round,
     backgroundColor: colors.controlBorder,
   },
-  trackOn: { backgroundColor: accent.main },
-  disabled: { opacity: opacities.disabled },
-  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radii.round, backgroundColor: colors.card },
+  thumbOn: { backgroundColor: colors.card },
 }));

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 export const DISPLAY_FONT_FAMILY = 'BricolageGrotesque_800ExtraBold';
-export const MAX_FONT_SCALE = 1.65;
 
 export const textVariants = StyleSheet.create({
   title: { fontSize: 36 },
@@ -38,8 +37,12 @@ export function getDisplayFont(variant: TextVariant, text: string): DisplayFont 
   return NON_LATIN_LETTER.test(text) ? displayFonts.system : displayFonts.latin;
 }
 
+// Kana, Han and Hangul characters are about twice as wide as Latin letters.
+const WIDE_CHARACTER = /[\u3000-\u9FFF\uAC00-\uD7A3]/g;
+
 /** Returns the title variant for `text`: a longer title gets a smaller size. */
 export function getTitleVariant(text: string): TextVariant {
-  if (text.length <= 14) return 'title';
-  return text.length <= 36 ? 'titleMedium' : 'titleSmall';
+  const columnCount = text.length + (text.match(WIDE_CHARACTER)?.length ?? 0);
+  if (columnCount <= 14) return 'title';
+  return columnCount <= 36 ? 'titleMedium' : 'titleSmall';
 }
