@@ -1,9 +1,8 @@
 import threading
-from collections.abc import Callable
 
 from django.http import HttpRequest, HttpResponse
 
-RequestHandler = Callable[[HttpRequest], HttpResponse]
+from api.middleware import RequestHandler
 
 
 def serialize_requests(get_response: RequestHandler) -> RequestHandler:

@@ -1,7 +1,21 @@
 from collections.abc import Awaitable, Callable
 from typing import Any
 
+from django.http import HttpRequest, HttpResponse
+
 AsgiApplication = Callable[[Any, Any, Any], Awaitable[None]]
+RequestHandler = Callable[[HttpRequest], HttpResponse]
+
+
+def disable_caching_by_default(get_response: RequestHandler) -> RequestHandler:
+    """Keeps account data out of the phone's HTTP cache, which a sign-out does not clear."""
+
+    def handle_request(request: HttpRequest) -> HttpResponse:
+        response = get_response(request)
+        response.setdefault("Cache-Control", "no-store")
+        return response
+
+    return handle_request
 
 
 def ignore_request_charset(application: AsgiApplication) -> AsgiApplication:
