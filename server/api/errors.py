@@ -1,5 +1,10 @@
+from django.db import InterfaceError, OperationalError
+from redis import RedisError
 from rest_framework import status
 from rest_framework.exceptions import APIException
+
+# Raised while PostgreSQL or Redis is unreachable.
+OUTAGE_ERRORS = (OperationalError, InterfaceError, RedisError)
 
 
 class ApiError(APIException):

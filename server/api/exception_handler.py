@@ -4,15 +4,13 @@ from typing import Any
 
 from django.conf import settings
 from django.core.exceptions import RequestDataTooBig
-from django.db import InterfaceError, OperationalError
 from django.http import Http404
-from redis import RedisError
 from rest_framework import exceptions, status
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
 from rest_framework.views import exception_handler
 
-from api.errors import ApiError, PayloadTooLargeError, ServiceUnavailableError
+from api.errors import OUTAGE_ERRORS, ApiError, PayloadTooLargeError, ServiceUnavailableError
 
 logger = logging.getLogger(__name__)
 
@@ -26,7 +24,7 @@ FRAMEWORK_ERROR_CODES: dict[int, str] = {
 
 def handle_exception(error: Exception, context: dict[str, Any]) -> Response | None:
     """Converts `error` to a `{code, detail}` response, or returns None if it is unexpected."""
-    if isinstance(error, OperationalError | InterfaceError | RedisError):
+    if isinstance(error, OUTAGE_ERRORS):
         logger.error("Database or cache is unavailable: %s", type(error).__name__)
         error = ServiceUnavailableError()
     if isinstance(error, RequestDataTooBig):

@@ -1,8 +1,11 @@
+from unittest.mock import AsyncMock
+
 import pytest
 from channels.db import database_sync_to_async
 from channels.layers import InMemoryChannelLayer
 from channels.testing import WebsocketCommunicator
 from django.db import transaction
+from redis import RedisError
 from rest_framework_simplejwt.tokens import AccessToken
 
 from accounts.sessions import start_session
@@ -121,10 +124,16 @@ async def test_socket_without_a_token_closes_after_the_timeout(socket):
     assert await socket.receive_output(TIMEOUT_SECONDS) == UNAUTHORIZED_CLOSE
 
 
-def test_push_succeeds_when_the_channel_layer_fails(owner, monkeypatch):
-    async def raise_connection_error(*args):
-        raise ConnectionError
+async def test_redis_outage_ends_the_socket_with_a_warning(socket, user, monkeypatch, caplog):
+    monkeypatch.setattr(InMemoryChannelLayer, "group_add", AsyncMock(side_effect=RedisError))
 
-    monkeypatch.setattr(InMemoryChannelLayer, "group_send", raise_connection_error)
+    await socket.send_json_to({"accessToken": (await create_tokens(user=user)).access_token})
+    await socket.wait(TIMEOUT_SECONDS)
+
+    assert caplog.messages == ["Closing a WebSocket after RedisError"]
+
+
+def test_push_succeeds_when_the_channel_layer_fails(owner, monkeypatch):
+    monkeypatch.setattr(InMemoryChannelLayer, "group_send", AsyncMock(side_effect=RedisError))
 
     assert owner.create_list() in owner.pull().lists

@@ -11,6 +11,7 @@ from django.utils import timezone
 from redis import Redis
 
 from config.tests.release_environment import create_release_environment
+from sync.consumers import UNAUTHORIZED_CLOSE_CODE
 from sync.tests.changes import build_list_create, build_task_create, generate_id
 from sync.tests.integration.client import SyncClient
 from sync.tests.integration.deployment import Deployment, build_database_url
@@ -93,6 +94,19 @@ async def test_idle_socket_stays_open_after_a_blocking_pop_times_out(redis, devi
         await pull_after_notification(reader, socket)
 
     assert reader.task_ids == {task_id}
+
+
+async def test_redis_failover_closes_every_socket(redis, devices):
+    device, _ = devices
+    async with device.open_socket() as first_socket, device.open_socket() as second_socket:
+        await asyncio.gather(first_socket.recv(), second_socket.recv())
+        await wait_until(lambda: redis.info("clients")["blocked_clients"] == 1)
+
+        redis.flushall()
+        redis.client_kill_filter(_type="normal")
+        await wait_until(lambda: first_socket.close_code and second_socket.close_code)
+
+    assert UNAUTHORIZED_CLOSE_CODE not in {first_socket.close_code, second_socket.close_code}
 
 
 async def test_server_with_open_sockets_shuts_down(deployment):
