@@ -63,6 +63,10 @@ def test_two_holidays_on_one_date_keep_their_own_translations():
     }
 
 
+def test_local_names_of_india_are_in_hindi():
+    assert get_names("IN", "2025-01-26") == {("गणतंत्र दिवस", "Republic Day")}
+
+
 def test_names_do_not_depend_on_process_locale(monkeypatch):
     monkeypatch.setenv("LANGUAGE", "th")
     get_holidays.cache_clear()
