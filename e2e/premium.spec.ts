@@ -1,9 +1,8 @@
-import { createIdToken, signIn } from './support/account';
+import { createIdToken, failRequests, signIn, signOut } from './support/account';
 import { expect, test } from './support/fixtures';
 import {
   callStore,
   createInvite,
-  failRequests,
   getAdBanner,
   getPaywall,
   launchSignedIn,
@@ -114,6 +113,20 @@ test('a receipt that the server did not answer grants Premium after a restart', 
   await stopFailing();
 
   await expect(getAdBanner(device)).toBeHidden();
+});
+
+test('a second account is not charged for the subscription of the first', async ({ device }) => {
+  await launchSignedIn(device, 'Alex');
+  await getAdBanner(device).tap();
+  await subscribeYearly(device);
+  await device.tapButton('Done');
+  await signOut(device);
+  await signIn(device, createIdToken('Sam'));
+
+  await getAdBanner(device).tap();
+  await device.tapButton('Subscribe for $19.99 a year');
+
+  await expect(device.getHeading('It’s on another account')).toBeVisible();
 });
 
 test('stopping one shared list from the Paywall makes room for another', async ({ device }) => {

@@ -40,6 +40,7 @@ export function createFakeNetwork() {
   const sockets = new Set();
   const connectivity = createEmitter();
   let isConnected = true;
+  let areSocketsBlocked = false;
 
   async function handleRequest(config) {
     if (!isConnected) return dropConnection();
@@ -71,7 +72,7 @@ export function createFakeNetwork() {
     const socket = { url, listeners, sentMessages: [] };
     const runWhileOpen = (action) => void Promise.resolve().then(() => sockets.has(socket) && action());
     sockets.add(socket);
-    runWhileOpen(() => (isConnected ? listeners.onOpen() : closeSockets()));
+    runWhileOpen(() => (isConnected && !areSocketsBlocked ? listeners.onOpen() : closeSockets()));
     return {
       send(text) {
         socket.sentMessages.push(JSON.parse(text));
@@ -109,6 +110,10 @@ export function createFakeNetwork() {
     sendSocketMessage: (message = {}) =>
       sockets.forEach(({ listeners }) => listeners.onMessage(JSON.stringify(message))),
     closeSockets,
+    blockSockets() {
+      areSocketsBlocked = true;
+      closeSockets();
+    },
   };
 }
 

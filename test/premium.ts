@@ -2,6 +2,8 @@ import { TEST_USER } from './account';
 import { buildPullResponse } from './defaultRoutes';
 import { buildList, buildMembership } from './factories';
 
+export const VERIFY_ROUTE = 'POST /entitlement/verify';
+
 export const NO_ENTITLEMENT = {
   premium: false,
   status: 'none',
@@ -23,18 +25,17 @@ export function buildEntitlement(fields = {}) {
   };
 }
 
-/** Makes `network` accept the fake store's receipts. Returns a function that reads the server's entitlement. */
+/** Makes `network` accept the fake store's receipts. */
 export function setEntitlementRoutes(network, initialEntitlement = NO_ENTITLEMENT) {
   let entitlement = initialEntitlement;
   network.setRoute('GET /entitlement', () => entitlement);
-  network.setRoute('POST /entitlement/verify', ({ body }) => {
+  network.setRoute(VERIFY_ROUTE, ({ body }) => {
     const [, , productId, status, expiresAtMs] = body.receipt.split(':');
     const premium = status === 'active' || status === 'grace';
     const expiresAt = new Date(Number(expiresAtMs)).toISOString();
     entitlement = buildEntitlement({ premium, status, productId, expiresAt, willRenew: premium });
     return entitlement;
   });
-  return () => entitlement;
 }
 
 /** Returns a pull response with the shared list `title`. The first of `memberNames` owns it. */

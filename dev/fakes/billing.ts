@@ -62,6 +62,10 @@ export const createFakeBilling: FakeFactory<FakeBilling> = ({ showPrompt, system
     updateAccount({ subscription: { ...order, transaction, isFinished: true } });
   }
 
+  function getLatestTransactions(): Promise<StoreTransaction[]> {
+    return Promise.resolve(account.subscription ? [account.subscription.transaction] : []);
+  }
+
   function approvePurchase(): void {
     if (account.orderAwaitingApproval) transactions.emit(chargeOrder(account.orderAwaitingApproval));
   }
@@ -76,6 +80,7 @@ export const createFakeBilling: FakeFactory<FakeBilling> = ({ showPrompt, system
     setStoreAccount: updateAccount,
     setSubscriptionStatus,
     approvePurchase,
+    getLatestTransactions,
 
     async getPlans() {
       if (hasOutage) {
@@ -113,10 +118,7 @@ export const createFakeBilling: FakeFactory<FakeBilling> = ({ showPrompt, system
       if (choice === 'Fail') return { status: 'failed' };
       if (choice === 'Cancel restore') return { status: 'cancelled' };
       if (choice !== 'Unchanged') setSubscriptionStatus(STATUS_BY_CHOICE[choice]);
-      return {
-        status: 'restored',
-        transactions: account.subscription ? [account.subscription.transaction] : [],
-      };
+      return { status: 'restored', transactions: await getLatestTransactions() };
     },
 
     finishTransaction(transactionId) {

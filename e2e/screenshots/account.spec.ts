@@ -1,6 +1,7 @@
 import { SAMPLE_LISTS } from '../../dev/sampleData/sampleLists';
 import {
   createIdToken,
+  delayRequests,
   failRequests,
   goOffline,
   openAccountScreen,
@@ -57,14 +58,14 @@ test('the steps and failures of signing in', async ({ device }) => {
   await expect(device.page.getByRole('alert')).toBeVisible();
   await captureScreen(device, 'onboarding/refused');
 
-  await device.page.route('**/auth/apple', () => {});
+  await delayRequests(device, '/auth/apple');
   await selectAccount(device, createIdToken());
   await device.tapButton('Continue with Apple');
   await captureScreen(device, 'onboarding/signing-in');
   await expect(device.page.getByRole('alert')).toContainText('took too long', { timeout: 30_000 });
   await captureScreen(device, 'onboarding/timeout');
 
-  await device.page.route('**/sync/pull', () => {});
+  await delayRequests(device, '/sync/pull');
   await selectAccount(device, createIdToken());
   await device.tapButton('Continue with Google');
   await expect(device.getButton('Continue')).toBeVisible();
@@ -111,7 +112,7 @@ test('an account that is offline', async ({ device }) => {
 test('an expired session', async ({ device }) => {
   await device.launch({ lists: SAMPLE_LISTS });
   await signIn(device);
-  await failRequests(device, /\/(sync\/push|auth\/refresh)/, 401);
+  await failRequests(device, '/{sync/push,auth/refresh}', 401);
   await device.addList('Garden');
   await expect(device.getButton('Not syncing')).toBeVisible();
   await captureScreen(device, 'account/expired-home');

@@ -1,12 +1,18 @@
 import { SAMPLE_LISTS } from '../../dev/sampleData/sampleLists';
-import { createIdToken, goOffline, goOnline, signIn } from '../support/account';
+import {
+  createIdToken,
+  delayRequests,
+  failRequests,
+  goOffline,
+  goOnline,
+  signIn,
+  signOut,
+} from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import {
   callStore,
   createInvite,
-  delayRequests,
-  failRequests,
   getAdBanner,
   launchSignedIn,
   openSharedList,
@@ -54,6 +60,29 @@ for (const theme of ['light', 'dark']) {
       (await window.stepwell.getRuntime()).receiptStore.getState().resendReceipts(),
     );
     await captureState(device, 'purchase-succeeded', 'Welcome to Premium');
+  });
+
+  test(`purchase failures in the ${theme} theme`, async ({ device }) => {
+    await launchSignedIn(device, 'Alex', launchOptions);
+    await device.tapButton('Settings');
+    await captureState(device, 'settings-free', 'Get Premium');
+    await device.getRow('Get Premium').tap();
+    await subscribeYearly(device, 'Cancel purchase');
+    await captureState(device, 'purchase-cancelled', 'Room for every plan');
+    await subscribeYearly(device, 'Start outage');
+    await captureState(device, 'purchase-store-error', 'The store couldn’t complete the purchase.');
+
+    const stopFailing = await failRequests(device, '/entitlement');
+    await device.tapButton('Subscribe for $19.99 a year');
+    await captureState(device, 'purchase-not-started', 'so you weren’t charged');
+    await device.tapButton('Restore purchases');
+    await captureState(device, 'restore-server-error', 'Stepwell didn’t answer');
+    await stopFailing();
+
+    await failRequests(device, '/entitlement/verify', 400, 'invalid_receipt');
+    await device.tapButton('Try again');
+    await selectStoreOutcome(device, 'Renewed');
+    await captureState(device, 'restore-invalid-receipt', 'We couldn’t confirm this purchase');
   });
 
   test(`the plans in the ${theme} theme`, async ({ device }) => {
@@ -125,9 +154,7 @@ for (const theme of ['light', 'dark']) {
     await device.tapButton('Done');
     await goOnline(device);
 
-    await device.page.evaluate(async () =>
-      (await window.stepwell.getRuntime()).accountStore.getState().signOut(),
-    );
+    await signOut(device);
     await signIn(device, createIdToken('Sam'));
     await restorePurchases(device);
     await captureState(device, 'restore-other-account', 'It’s on another account');

@@ -1,12 +1,10 @@
 import { SAMPLE_LISTS } from '../../dev/sampleData/sampleLists';
-import { goOffline, signIn } from '../support/account';
+import { delayRequests, failRequests, goOffline, goOnline, signIn } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { enableLargeText, SMALL_PHONE } from '../support/largeText';
 import {
   createInvite,
-  delayRequests,
-  failRequests,
   launchSignedIn,
   openSharedList,
   submitInviteCode,
@@ -28,6 +26,9 @@ for (const theme of ['light', 'dark']) {
     await signIn(device);
     await captureState(device, 'not-shared', 'Share this list');
     await device.tapButton('Share this list');
+    await device.tapButton('New code');
+    await captureState(device, 'confirm-new-code', 'Make a new code?');
+    await device.tapButton('Cancel');
     await device.tapButton('Stop sharing');
     await captureState(device, 'confirm-stop', 'Stop sharing “Thesis”?');
 
@@ -40,6 +41,9 @@ for (const theme of ['light', 'dark']) {
     await captureState(device, 'code-error', 'The invite code couldn’t be loaded.');
     await goOffline(device);
     await captureState(device, 'offline', 'Sharing needs a connection');
+    await failRequests(device, '/{invites/current,auth/refresh}', 401);
+    await goOnline(device);
+    await captureState(device, 'session-expired', 'Sign in to manage this list.');
   });
 
   test(`members in the ${theme} theme`, async ({ device: owner, createDevice }) => {

@@ -28,6 +28,10 @@ export async function signIn(device, idToken = createIdToken()) {
   await syncNow(device);
 }
 
+export async function signOut({ page }) {
+  await page.evaluate(async () => (await window.stepwell.getRuntime()).accountStore.getState().signOut());
+}
+
 export async function goOffline({ page }) {
   await page.context().setOffline(true);
 }
@@ -42,7 +46,16 @@ export async function openAccountScreen(device) {
   await device.getRow('Account').tap();
 }
 
-/** Answers the requests that match `urlPattern` with an error, in place of the server. */
-export async function failRequests({ page }, urlPattern, status, code = 'error') {
-  await page.route(urlPattern, (route) => route.fulfill({ status, json: { code, detail: code } }));
+/** Answers the requests for `path` with an error, until the returned function is called. */
+export async function failRequests({ page }, path, status = 500, code = 'error') {
+  await page.route(`**${path}`, (route) => route.fulfill({ status, json: { code, detail: code } }));
+  return () => page.unroute(`**${path}`);
+}
+
+/** Delays the requests for `path` until the returned function is called. */
+export async function delayRequests({ page }, path) {
+  let releaseRequests;
+  const release = new Promise((resolve) => (releaseRequests = resolve));
+  await page.route(`**${path}`, (route) => release.then(() => route.fallback()));
+  return releaseRequests;
 }

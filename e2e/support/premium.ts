@@ -55,19 +55,3 @@ export async function restorePurchases(device, storeOutcome = 'Unchanged') {
   await device.tapButton('Restore purchases');
   await selectStoreOutcome(device, storeOutcome);
 }
-
-/** Makes the server answer `path` with an error, until the returned function is called. */
-export async function failRequests({ page }, path, status = 500) {
-  await page.route(`**${path}`, (route) =>
-    route.fulfill({ status, json: { code: 'error' }, headers: { 'Access-Control-Allow-Origin': '*' } }),
-  );
-  return () => page.unroute(`**${path}`);
-}
-
-/** Delays the requests for `path` until the returned function is called. */
-export async function delayRequests({ page }, path) {
-  let releaseRequests;
-  const release = new Promise((resolve) => (releaseRequests = resolve));
-  await page.route(`**${path}`, (route) => release.then(() => route.fallback()));
-  return releaseRequests;
-}

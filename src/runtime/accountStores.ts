@@ -26,8 +26,8 @@ interface AccountStoresDependencies extends DataStores {
 export async function openAccountStores(coreStores: AccountStoresDependencies): Promise<AccountStores> {
   const { config, network, secureStorage } = coreStores.services;
   const publicClient = createPublicClient(config.apiUrl, network.httpAdapter);
-  const accountId = coreStores.syncStorage.getAccountId();
-  const sessionStore = await openSessionStore({ publicClient, secureStorage, accountId });
+  const { syncStorage } = coreStores;
+  const sessionStore = await openSessionStore({ publicClient, secureStorage, syncStorage });
   const api = createAuthenticatedClient(publicClient, () => sessionStore.getState().session);
   const dependencies = { ...coreStores, api, publicClient, sessionStore };
 

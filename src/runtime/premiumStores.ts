@@ -27,13 +27,16 @@ export async function openPremiumStores(stores: CoreStores & AccountStores): Pro
   const entitlementStore = await openEntitlementStore(createEntitlementApi(api), keyValueStorage);
   const receiptStore = await openReceiptStore({ billing, entitlementStore, keyValueStorage });
   const lostListStore = await openLostListStore(taskStore, keyValueStorage);
-  const { syncNow } = syncStore.getState();
 
   function updateAccountId(): void {
     entitlementStore.getState().setAccountId(accountStore.getState().user?.id ?? null);
   }
   updateAccountId();
   accountStore.subscribe(updateAccountId);
+  accountStore.subscribe(({ deletedAccountId }, previous) => {
+    if (deletedAccountId === null || deletedAccountId === previous.deletedAccountId) return;
+    void receiptStore.getState().releaseReceipts(deletedAccountId);
+  });
 
   return {
     entitlementStore,
@@ -44,7 +47,7 @@ export async function openPremiumStores(stores: CoreStores & AccountStores): Pro
       api: createSharingApi(api),
       entitlementStore,
       lostListStore,
-      syncNow,
+      syncStore,
     }),
   };
 }

@@ -13,6 +13,8 @@ function createBillingWith(nativeModule) {
   return createBilling();
 }
 
+const getLatestTransaction = async (productId) => (productId === YEARLY_ID ? NATIVE_TRANSACTION : null);
+
 const rejectWithCode = (code) => () => Promise.reject(Object.assign(new Error(code), { code }));
 
 test('reports that the store is unavailable where the module is absent', async () => {
@@ -58,12 +60,17 @@ test.each([
 });
 
 test('restores the latest transaction of each purchased plan', async () => {
-  const billing = createBillingWith({
-    syncTransactions: async () => {},
-    getLatestTransaction: async (productId) => (productId === YEARLY_ID ? NATIVE_TRANSACTION : null),
-  });
+  const billing = createBillingWith({ syncTransactions: async () => {}, getLatestTransaction });
 
   expect(await billing.restore()).toEqual({ status: 'restored', transactions: [TRANSACTION] });
+});
+
+test('reads the latest transactions without the sync that asks the user to sign in', async () => {
+  const syncTransactions = jest.fn();
+  const billing = createBillingWith({ syncTransactions, getLatestTransaction });
+
+  expect(await billing.getLatestTransactions()).toEqual([TRANSACTION]);
+  expect(syncTransactions).not.toHaveBeenCalled();
 });
 
 test('delivers unfinished and later transactions to a subscriber', async () => {

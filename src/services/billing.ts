@@ -27,7 +27,9 @@ export interface Billing {
   getPlans(): Promise<Plan[]>;
   /** The store records `accountId` in the transaction and in its renewals. */
   purchase(planId: string, accountId: string): Promise<StorePurchaseResult>;
-  /** Resolves with the store account's latest transaction for each plan, expired and refunded ones included. */
+  /** Resolves with the device's latest transaction for each plan, expired and refunded ones included. */
+  getLatestTransactions(): Promise<StoreTransaction[]>;
+  /** Updates the latest transactions from the store, which can ask the user to sign in. */
   restore(): Promise<StoreRestoreResult>;
   /** Until this succeeds, the store delivers the transaction to every new subscriber. */
   finishTransaction(transactionId: string): Promise<void>;
@@ -38,6 +40,7 @@ export interface Billing {
 const UNAVAILABLE_BILLING: Billing = {
   getPlans: () => Promise.resolve([]),
   purchase: () => Promise.resolve({ status: 'unavailable' }),
+  getLatestTransactions: () => Promise.resolve([]),
   restore: () => Promise.resolve({ status: 'unavailable' }),
   finishTransaction: () => Promise.resolve(),
   subscribe: () => () => undefined,
@@ -55,6 +58,11 @@ function parseStoreError(error: unknown): StoreFailure {
 
 function createStoreKitBilling(storeKit: StoreBillingModule): Billing {
   const planIds = Object.values(PLAN_IDS);
+
+  async function readLatestTransactions(): Promise<StoreTransaction[]> {
+    const results = await Promise.all(planIds.map((planId) => storeKit.getLatestTransaction(planId)));
+    return results.flatMap((result) => (result ? parseTransaction(result) : []));
+  }
 
   return {
     async getPlans() {
@@ -75,12 +83,12 @@ function createStoreKitBilling(storeKit: StoreBillingModule): Billing {
       }
     },
 
+    getLatestTransactions: () => readLatestTransactions().catch(() => []),
+
     async restore() {
       try {
         await storeKit.syncTransactions();
-        const results = await Promise.all(planIds.map((planId) => storeKit.getLatestTransaction(planId)));
-        const transactions = results.flatMap((result) => (result ? parseTransaction(result) : []));
-        return { status: 'restored', transactions };
+        return { status: 'restored', transactions: await readLatestTransactions() };
       } catch (error) {
         return parseStoreError(error);
       }

@@ -31,6 +31,8 @@ export interface AccountState {
   /** The device still holds an account's data and queues its edits, but the server ended the session. */
   isSessionExpired: boolean;
   signInProgress: SignInProgress | null;
+  /** The account that `deleteAccount` deleted last. */
+  deletedAccountId: string | null;
   /** Never rejects. Unless it resolves with `signedIn`, the data on the device is unchanged. */
   signIn(provider: AuthProvider, options?: SignInOptions): Promise<SignInOutcome>;
   /** Ends the session and removes the account's data from the device, including unsent changes. */
@@ -41,7 +43,7 @@ export interface AccountState {
 
 export type AccountStore = StoreApi<AccountState>;
 
-interface AccountStoreDependencies extends Pick<DataStores, 'syncStorage' | 'taskStore'> {
+interface AccountStoreDependencies extends Pick<DataStores, 'syncStorage' | 'taskStore' | 'writer'> {
   services: Pick<Services, 'identity'>;
   api: ApiClient;
   publicClient: ApiClient;
@@ -58,7 +60,7 @@ const FAILURES_BY_ERROR_CODE: Partial<Record<string, SignInFailure>> = {
 function ignoreWriteFailure(): void {}
 
 export function createAccountStore(dependencies: AccountStoreDependencies): AccountStore {
-  const { services, api, publicClient, sessionStore, syncStorage, taskStore } = dependencies;
+  const { services, api, publicClient, sessionStore, syncStorage, taskStore, writer } = dependencies;
 
   function hasListsOfOtherAccount(user: User): boolean {
     const { accountId, tree } = taskStore.getState();
@@ -90,6 +92,8 @@ export function createAccountStore(dependencies: AccountStoreDependencies): Acco
         return 'cancelled';
       }
 
+      // The previous account's data must be off the disk before the credentials replace its sign-out marker.
+      await writer.flush();
       await sessionStore.getState().storeCredentials(credentials);
       if (listAction === 'remove') await syncStorage.clearAccountData().catch(ignoreWriteFailure);
       await syncStorage.mergeIntoAccount(user.id, reportMergeProgress).catch(ignoreWriteFailure);
@@ -100,6 +104,7 @@ export function createAccountStore(dependencies: AccountStoreDependencies): Acco
     return {
       ...getSessionFields(),
       signInProgress: null,
+      deletedAccountId: null,
 
       async signIn(provider, options = {}) {
         if (get().user) return 'signedIn';
@@ -118,16 +123,15 @@ export function createAccountStore(dependencies: AccountStoreDependencies): Acco
       },
 
       async signOut() {
-        const { session, endSession } = sessionStore.getState();
-        // Both take effect in memory at once, so no response can arrive between them.
-        const pendingWrite = syncStorage.clearAccountData().catch(ignoreWriteFailure);
-        endSession();
+        const { session, closeAccount } = sessionStore.getState();
         void session?.revoke();
-        await pendingWrite;
+        await closeAccount();
       },
 
       async deleteAccount() {
+        const deletedAccountId = syncStorage.getAccountId();
         await requestAccountDeletion(api);
+        set({ deletedAccountId });
         await get().signOut();
       },
     };

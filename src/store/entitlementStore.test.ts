@@ -30,6 +30,17 @@ test('follows a change that the server announces', async () => {
   expect(device.isPremium()).toBe(true);
 });
 
+test('polls on a network that blocks WebSockets', async () => {
+  const device = await startPremiumDevice();
+  device.network.blockSockets();
+  await flushPromises();
+
+  device.network.setRoute('GET /entitlement', buildEntitlement());
+  await jest.advanceTimersByTimeAsync(2_000);
+
+  expect(device.isPremium()).toBe(true);
+});
+
 test('does not let a slow response overwrite a newer one', async () => {
   const device = await startPremiumDevice();
   const { refreshEntitlement } = device.entitlementStore.getState();

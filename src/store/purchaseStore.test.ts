@@ -1,9 +1,7 @@
 import { flushPromises } from '@test/accountDevice';
 import { createErrorResponse } from '@test/fakeNetwork';
-import { buildEntitlement } from '@test/premium';
+import { buildEntitlement, VERIFY_ROUTE } from '@test/premium';
 import { startPremiumDevice } from '@test/premiumDevice';
-
-const VERIFY_ROUTE = 'POST /entitlement/verify';
 
 describe('purchasePlan', () => {
   test('grants Premium after the server has verified the receipt', async () => {
@@ -49,6 +47,33 @@ describe('purchasePlan', () => {
 
     expect(await device.purchasePlan()).toBe('alreadyPremium');
     expect(device.showPrompt).not.toHaveBeenCalled();
+  });
+
+  test('does not charge for an active subscription that the server has not seen', async () => {
+    const device = await startPremiumDevice();
+    device.billing.setSubscriptionStatus('active');
+
+    expect(await device.purchasePlan()).toBe('alreadyPremium');
+    expect(device.showPrompt).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    [409, 'receipt_in_use', 'otherAccount'],
+    [503, 'store_unavailable', 'purchaseNotStarted'],
+  ])('does not charge when the earlier subscription gets %i %s', async (status, code, expectedOutcome) => {
+    const device = await startPremiumDevice();
+    device.billing.setSubscriptionStatus('expired');
+    device.network.setRoute(VERIFY_ROUTE, createErrorResponse(status, code));
+
+    expect(await device.purchasePlan()).toBe(expectedOutcome);
+    expect(device.showPrompt).not.toHaveBeenCalled();
+  });
+
+  test('sells Premium again after the subscription has expired', async () => {
+    const device = await startPremiumDevice();
+    device.billing.setSubscriptionStatus('expired');
+
+    expect(await device.purchasePlan()).toBe('purchased');
   });
 
   test('does not charge while the server is unreachable', async () => {

@@ -9,9 +9,14 @@ import { isRetryable, type ReceiptStore } from './receiptStore';
 
 interface PurchaseState {
   phase: BillingPhase;
-  /** Both actions resolve with `cancelled` at once while one is running or nobody is signed in. */
+  /** Null while `phase` is idle. */
+  runningAction: Promise<BillingOutcome> | null;
+  /** The result of the last action. It is kept here because the Paywall can close and reopen during one. */
+  outcome: BillingOutcome | null;
+  /** While one action is running, both resolve with its outcome. Without an account they are `cancelled`. */
   purchasePlan(planId: string): Promise<BillingOutcome>;
   restorePurchases(): Promise<BillingOutcome>;
+  clearOutcome(): void;
 }
 
 export type PurchaseStore = StoreApi<PurchaseState>;
@@ -45,71 +50,90 @@ export function createPurchaseStore({
   entitlementStore,
   receiptStore,
 }: PurchaseDependencies): PurchaseStore {
-  const { refreshEntitlement, verifyReceipt } = entitlementStore.getState();
+  const { refreshEntitlement } = entitlementStore.getState();
+  const { restoreReceipt, submitReceipt } = receiptStore.getState();
+
+  /** Resolves with the first error, if any. */
+  async function restoreTransactions(
+    accountId: string,
+    transactions: StoreTransaction[],
+  ): Promise<RequestError | undefined> {
+    const results = await Promise.all(
+      transactions.map((transaction) => restoreReceipt({ ...transaction, accountId })),
+    );
+    return results.find(({ error }) => error)?.error;
+  }
+
+  /** Returns why a payment now would not give `accountId` Premium, or null if it would. */
+  async function findPurchaseBlocker(accountId: string): Promise<BillingOutcome | null> {
+    if ((await refreshEntitlement()).error) return 'purchaseNotStarted';
+    // A payment continues the store account's earlier subscription, which can belong to another account.
+    const error = await restoreTransactions(accountId, await billing.getLatestTransactions());
+    if (entitlementStore.getState().entitlement?.premium) return 'alreadyPremium';
+    if (error === 'receipt_in_use') return 'otherAccount';
+    return error && isRetryable({ error }) ? 'purchaseNotStarted' : null;
+  }
+
+  async function runRestore(accountId: string): Promise<BillingOutcome> {
+    // The server comes first: it knows a purchase from the other platform, and StoreKit reports a
+    // missing connection as a cancellation.
+    const current = await refreshEntitlement();
+    if (current.error) return OUTCOME_BY_REQUEST_ERROR[current.error];
+
+    const restore = await billing.restore();
+    const error = await restoreTransactions(
+      accountId,
+      restore.status === 'restored' ? restore.transactions : [],
+    );
+
+    const { entitlement } = entitlementStore.getState();
+    if (entitlement?.premium) return 'restored';
+    if (error) return OUTCOME_BY_REQUEST_ERROR[error];
+    if (restore.status === 'cancelled') return 'cancelled';
+    if (restore.status === 'failed' || restore.status === 'declined') return 'storeError';
+    if (entitlement?.status === 'expired' || entitlement?.status === 'refunded') return entitlement.status;
+    return 'nothingToRestore';
+  }
 
   return createStore<PurchaseState>((set, get) => {
-    async function runExclusively(
+    function runExclusively(
       phase: BillingPhase,
       runAction: (accountId: string) => Promise<BillingOutcome>,
     ): Promise<BillingOutcome> {
       const { accountId } = entitlementStore.getState();
-      if (accountId === null || get().phase !== 'idle') return 'cancelled';
-      set({ phase });
-      return runAction(accountId).finally(() => set({ phase: 'idle' }));
+      const { runningAction } = get();
+      if (runningAction) return runningAction;
+      if (accountId === null) return Promise.resolve('cancelled');
+
+      const action = runAction(accountId).then((outcome) => {
+        set({ phase: 'idle', runningAction: null, outcome });
+        return outcome;
+      });
+      set({ phase, runningAction: action, outcome: null });
+      return action;
     }
 
     async function runPurchase(accountId: string, planId: string): Promise<BillingOutcome> {
-      // Nobody is charged who has Premium from another device, or whose receipt could not be verified now.
-      const current = await refreshEntitlement();
-      if (current.error) return 'purchaseNotStarted';
-      if (current.data.premium) return 'alreadyPremium';
+      const blocker = await findPurchaseBlocker(accountId);
+      if (blocker) return blocker;
 
       const purchase = await billing.purchase(planId, accountId);
       if (purchase.status !== 'purchased') return OUTCOME_BY_PURCHASE_STATUS[purchase.status];
 
       set({ phase: 'verifying' });
-      const result = await receiptStore.getState().submitReceipt({ ...purchase.transaction, accountId });
+      const result = await submitReceipt({ ...purchase.transaction, accountId });
       if (isRetryable(result)) return 'verificationDelayed';
       if (result.error) return OUTCOME_BY_REQUEST_ERROR[result.error];
       return result.data.premium ? 'purchased' : 'invalidReceipt';
     }
 
-    async function restoreTransaction(
-      accountId: string,
-      { id, receipt }: StoreTransaction,
-    ): Promise<RequestError | undefined> {
-      const unverified = receiptStore.getState().unverifiedTransactions.find((other) => other.id === id);
-      if (unverified && unverified.accountId !== accountId) return 'receipt_in_use';
-
-      const result = await verifyReceipt(accountId, receipt, 'restore');
-      if (!isRetryable(result)) await billing.finishTransaction(id);
-      return result.error;
-    }
-
-    async function runRestore(accountId: string): Promise<BillingOutcome> {
-      // The server comes first: it knows a purchase from the other platform, and StoreKit reports a
-      // missing connection as a cancellation.
-      const current = await refreshEntitlement();
-      if (current.error) return OUTCOME_BY_REQUEST_ERROR[current.error];
-
-      const restore = await billing.restore();
-      const transactions = restore.status === 'restored' ? restore.transactions : [];
-      const errors = await Promise.all(transactions.map((item) => restoreTransaction(accountId, item)));
-      const error = errors.find(Boolean);
-
-      const { entitlement } = entitlementStore.getState();
-      if (entitlement?.premium) return 'restored';
-      if (error) return OUTCOME_BY_REQUEST_ERROR[error];
-      if (restore.status === 'cancelled') return 'cancelled';
-      if (restore.status === 'failed' || restore.status === 'declined') return 'storeError';
-      if (entitlement?.status === 'expired' || entitlement?.status === 'refunded') return entitlement.status;
-      return 'nothingToRestore';
-    }
-
     return {
       phase: 'idle',
+      runningAction: null,
+      outcome: null,
       purchasePlan: (planId) => runExclusively('purchasing', (accountId) => runPurchase(accountId, planId)),
       restorePurchases: () => runExclusively('restoring', runRestore),
+      clearOutcome: () => set({ outcome: null }),
     };
   });
 }

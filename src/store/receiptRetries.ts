@@ -6,15 +6,22 @@ import { hasUnverifiedReceipt, type ReceiptStore } from './receiptStore';
 export function startReceiptRetries(receiptStore: ReceiptStore, accountId: string): () => void {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
+  function cancelRetry(): void {
+    clearTimeout(retryTimer);
+    retryTimer = undefined;
+  }
+
+  /** The next delay starts after the attempt, so requests to a slow server do not accumulate. */
   function scheduleRetry(attemptCount: number): void {
-    retryTimer = setTimeout(() => {
-      scheduleRetry(attemptCount + 1);
-      void receiptStore.getState().resendReceipts();
+    const timer = setTimeout(async () => {
+      await receiptStore.getState().resendReceipts();
+      if (retryTimer === timer) scheduleRetry(attemptCount + 1);
     }, getRetryDelayMs(attemptCount));
+    retryTimer = timer;
   }
 
   function restartRetries(): void {
-    clearTimeout(retryTimer);
+    cancelRetry();
     if (hasUnverifiedReceipt(receiptStore.getState(), accountId)) scheduleRetry(1);
   }
 
@@ -22,6 +29,6 @@ export function startReceiptRetries(receiptStore: ReceiptStore, accountId: strin
   const unsubscribe = receiptStore.subscribe(restartRetries);
   return () => {
     unsubscribe();
-    clearTimeout(retryTimer);
+    cancelRetry();
   };
 }

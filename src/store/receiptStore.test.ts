@@ -1,8 +1,7 @@
-import { flushPromises } from '@test/accountDevice';
+import { deferRoute, flushPromises } from '@test/accountDevice';
 import { createErrorResponse, withholdResponse } from '@test/fakeNetwork';
+import { buildEntitlement, VERIFY_ROUTE } from '@test/premium';
 import { startPremiumDevice } from '@test/premiumDevice';
-
-const VERIFY_ROUTE = 'POST /entitlement/verify';
 
 const getSubscription = ({ billing }) => billing.getStoreAccount().subscription;
 
@@ -42,6 +41,27 @@ test('retries after 2, 4 and 8 seconds', async () => {
   await jest.advanceTimersByTimeAsync(14_000);
 
   expect(device.network.getRequests(VERIFY_ROUTE)).toHaveLength(4);
+});
+
+test('starts no retry while the previous one is in flight', async () => {
+  const device = await purchaseDuringServerFailure();
+  const sendResponse = deferRoute(device.network, VERIFY_ROUTE);
+  await jest.advanceTimersByTimeAsync(14_000);
+
+  await sendResponse(buildEntitlement());
+
+  expect(device.network.getRequests(VERIFY_ROUTE)).toHaveLength(2);
+});
+
+test('sends a receipt again at the next launch if the server found it invalid', async () => {
+  const device = await startPremiumDevice();
+  device.network.setRoute(VERIFY_ROUTE, createErrorResponse(400, 'invalid_receipt'));
+  await device.purchasePlan();
+  device.network.restoreRoute(VERIFY_ROUTE);
+
+  await device.restart();
+
+  expect(device.isPremium()).toBe(true);
 });
 
 test('does not retry a receipt that the server has rejected', async () => {
@@ -92,6 +112,15 @@ test('does not let another account restore a receipt that awaits verification', 
   await device.switchAccount('test-sam');
 
   expect(await device.restorePurchases()).toBe('otherAccount');
+});
+
+test('lets another account restore the unverified receipt of a deleted account', async () => {
+  const device = await purchaseDuringServerFailure();
+  await device.accountStore.getState().deleteAccount();
+  device.network.restoreRoute(VERIFY_ROUTE);
+  await device.switchAccount('test-sam');
+
+  expect(await device.restorePurchases()).toBe('restored');
 });
 
 test('credits a purchase that is approved later to the account that started it', async () => {

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { EntitlementResult } from '@/api/entitlement';
+import type { EntitlementResult, ReceiptSource } from '@/api/entitlement';
 import type { KeyValueStorage } from '@/db/types';
 import type { Billing, StoreTransaction } from '@/services/billing';
 
@@ -17,10 +17,14 @@ interface PaidTransaction extends StoreTransaction {
 interface ReceiptState {
   /** Paid transactions that the server has not answered yet, of every account that has used this device. */
   unverifiedTransactions: PaidTransaction[];
-  /** Stores the receipt, sends it, and finishes the transaction once the server has answered. */
+  /** Stores the receipt of a payment until the server has answered, and sends it. */
   submitReceipt(transaction: PaidTransaction): Promise<EntitlementResult>;
+  /** Sends the receipt of an earlier purchase once, unless it is stored for another account. */
+  restoreReceipt(transaction: PaidTransaction): Promise<EntitlementResult>;
   /** Sends the stored receipts of the signed-in account. */
   resendReceipts(): Promise<void>;
+  /** Deletes the stored receipts of `accountId`, so that another account can restore them. */
+  releaseReceipts(accountId: string): Promise<void>;
 }
 
 export type ReceiptStore = StoreApi<ReceiptState>;
@@ -57,24 +61,38 @@ export async function openReceiptStore({
       return storedTransactions.write(unverifiedTransactions);
     }
 
-    async function sendReceipt({ id, accountId, receipt }: PaidTransaction): Promise<EntitlementResult> {
-      const result = await entitlementStore.getState().verifyReceipt(accountId, receipt, 'store');
-      if (!isRetryable(result)) {
-        await billing.finishTransaction(id);
-        await saveTransactions(getOtherTransactions(id));
-      }
+    async function sendReceipt(
+      { id, accountId, receipt }: PaidTransaction,
+      source: ReceiptSource,
+    ): Promise<EntitlementResult> {
+      const result = await entitlementStore.getState().verifyReceipt(accountId, receipt, source);
+      if (isRetryable(result)) return result;
+      // A misconfigured server rejects valid receipts. The store delivers an unfinished one again at each launch.
+      if (result.error !== 'invalid_receipt') await billing.finishTransaction(id);
+      await saveTransactions(getOtherTransactions(id));
       return result;
     }
 
     return {
       unverifiedTransactions: initialTransactions,
+
       async submitReceipt(transaction) {
         await saveTransactions([...getOtherTransactions(transaction.id), transaction]);
-        return sendReceipt(transaction);
+        return sendReceipt(transaction, 'store');
       },
+
+      async restoreReceipt(transaction) {
+        const stored = get().unverifiedTransactions.find(({ id }) => id === transaction.id);
+        if (stored && stored.accountId !== transaction.accountId) return { error: 'receipt_in_use' };
+        return sendReceipt(transaction, 'restore');
+      },
+
       async resendReceipts() {
-        for (const transaction of get().unverifiedTransactions) await sendReceipt(transaction);
+        for (const transaction of get().unverifiedTransactions) await sendReceipt(transaction, 'store');
       },
+
+      releaseReceipts: (accountId) =>
+        saveTransactions(get().unverifiedTransactions.filter((stored) => stored.accountId !== accountId)),
     };
   });
 }

@@ -1,3 +1,4 @@
+import { TEST_USER } from '@test/account';
 import { seedTree } from '@test/factories';
 import { createErrorResponse } from '@test/fakeNetwork';
 import { buildEntitlement } from '@test/premium';
@@ -33,4 +34,25 @@ test('treats the removal of a member who has already left as a success', async (
   const { error } = await sharingStore.getState().removeMember('Trip', 'user-mina');
 
   expect(error).toBeUndefined();
+});
+
+test('does not leave a list while edits cannot be pushed', async () => {
+  const { network, taskStore, sharingStore } = await startPremiumDevice();
+  network.setRoute('POST /sync/push', createErrorResponse(429, 'throttled'));
+  seedTree(taskStore, { Trip: { Pack: {} } });
+
+  const { error } = await sharingStore.getState().leaveList('Trip', TEST_USER.id);
+
+  expect(error).toBe('failed');
+  expect(network.getRequests('DELETE /lists/:id/members/:userId')).toEqual([]);
+});
+
+test('does not offer a blocked invite code to the next account', async () => {
+  const device = await startPremiumDevice();
+  device.network.setRoute('POST /invites/join', createErrorResponse(402, 'shared_list_limit'));
+  await device.sharingStore.getState().joinList(INVITE.code);
+
+  await device.switchAccount('test-sam');
+
+  expect(device.sharingStore.getState().blockedInviteCode).toBeNull();
 });

@@ -5,6 +5,7 @@ import type { Invite } from '@/domain/invites';
 
 import type { EntitlementStore } from './entitlementStore';
 import type { LostListStore } from './lostListStore';
+import type { SyncStore } from './syncStore';
 
 /** Each action that succeeds resolves after a sync, so the lists and memberships show its effect. */
 interface SharingState {
@@ -27,16 +28,17 @@ interface SharingDependencies {
   api: SharingApi;
   entitlementStore: EntitlementStore;
   lostListStore: LostListStore;
-  /** Pushes the queue, then pulls. Does not reject. */
-  syncNow: () => Promise<unknown>;
+  syncStore: SyncStore;
 }
 
 export function createSharingStore({
   api,
   entitlementStore,
   lostListStore,
-  syncNow,
+  syncStore,
 }: SharingDependencies): SharingStore {
+  const { syncNow } = syncStore.getState();
+
   /** A 402 also shows that a cached entitlement, or the lists that the Paywall names, may be stale. */
   async function syncResult<Data>(result: SharingResult<Data>): Promise<SharingResult<Data>> {
     const isOverLimit = result.error === 'shared_list_limit';
@@ -46,6 +48,11 @@ export function createSharingStore({
   }
 
   return createStore<SharingState>((set, get) => {
+    // A code gives access to a list, so the next account must not see it.
+    entitlementStore.subscribe(({ accountId }, previous) => {
+      if (accountId !== previous.accountId) set({ invitesByListId: {}, blockedInviteCode: null });
+    });
+
     function setInvite(listId: string, invite: Invite | null): void {
       set({ invitesByListId: { ...get().invitesByListId, [listId]: invite } });
     }
@@ -87,9 +94,9 @@ export function createSharingStore({
       stopSharing: async (listId) => syncResult(await api.stopSharing(listId)),
 
       leaveList: (listId, userId) =>
-        lostListStore.getState().suppressReport(listId, async () => {
+        lostListStore.getState().suppressReport<SharingResult>(listId, async () => {
           // The server rejects edits that arrive after the membership has ended.
-          await syncNow();
+          if (!(await syncNow())) return { error: syncStore.getState().isOffline ? 'offline' : 'failed' };
           return syncResult(await api.deleteMember(listId, userId));
         }),
     };

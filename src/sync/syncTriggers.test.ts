@@ -104,12 +104,8 @@ describe('the WebSocket', () => {
 
   test('is replaced by polling on a network that blocks it', async () => {
     const { network } = await createSyncingDevice();
-    jest.spyOn(network, 'openSocket').mockImplementation((_, listeners) => {
-      void Promise.resolve(1006).then(listeners.onClose);
-      return { close() {} };
-    });
 
-    network.closeSockets();
+    network.blockSockets();
     await jest.advanceTimersByTimeAsync(6000);
 
     expect(network.getRequests('GET /sync/pull')).toHaveLength(3);

@@ -44,8 +44,11 @@ export function startSyncTriggers({
         void scheduler.syncNow();
         onEntitlementChanged();
       },
-      // The sync shows whether the server is down, and polls on a network that blocks WebSockets.
-      onConnectionFailed: scheduler.requestSync,
+      // The requests show whether the server is down, and poll on a network that blocks WebSockets.
+      onConnectionFailed() {
+        scheduler.requestSync();
+        onEntitlementChanged();
+      },
       onDataChanged: scheduler.requestSync,
       onEntitlementChanged,
     });

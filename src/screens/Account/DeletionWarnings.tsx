@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { isListOwner } from '@/domain/sharing';
 import type { TaskList } from '@/domain/types';
 import { useIsPremium } from '@/hooks/useIsPremium';
+import { useSharedLists } from '@/hooks/useSharedLists';
 import { useTaskStore } from '@/hooks/useTaskStore';
 import { isolateText } from '@/i18n/isolateText';
 import { spacing } from '@/theme';
@@ -39,11 +40,9 @@ export function DeletionWarnings(): ReactElement {
   const { t } = useTranslation();
   const isPremium = useIsPremium();
   const accountId = useTaskStore((state) => state.accountId);
-  const lists = useTaskStore(
-    useShallow(({ tree }) => tree.getListIds().flatMap((id) => tree.getList(id) ?? [])),
-  );
-  const ownedLists = lists.filter(({ shared, ownerId }) => shared && ownerId === accountId);
-  const joinedLists = lists.filter(({ shared, ownerId }) => shared && ownerId !== accountId);
+  const sharedLists = useSharedLists();
+  const ownedLists = sharedLists.filter((list) => isListOwner(list, accountId));
+  const joinedLists = sharedLists.filter((list) => !isListOwner(list, accountId));
 
   return (
     <Card style={styles.card}>

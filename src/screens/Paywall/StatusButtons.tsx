@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import type { PaywallStatus } from '@/domain/paywall';
-import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { useRuntime } from '@/hooks/useRuntime';
 import { shortenTitle } from '@/i18n/shortenTitle';
 
 import { STATUS_APPEARANCES } from './statusAppearance';
@@ -28,9 +26,7 @@ function getContinueLabel(t: TFunction, reason: PaywallReason): string {
 
 export function StatusButtons({ status, reason, flow, onClose }: StatusProps): ReactElement | null {
   const { t } = useTranslation();
-  const { receiptStore } = useRuntime();
   const subscription = useSubscription();
-  const { isRunning, runAction } = useExclusiveAction();
   const doneButton = <Button label={t('common.done')} variant="text" onPress={onClose} />;
 
   switch (STATUS_APPEARANCES[status].primaryAction) {
@@ -60,11 +56,7 @@ export function StatusButtons({ status, reason, flow, onClose }: StatusProps): R
     case 'resendReceipts':
       return (
         <>
-          <Button
-            label={t('paywall.checkAgain')}
-            isLoading={isRunning}
-            onPress={() => runAction(receiptStore.getState().resendReceipts)}
-          />
+          <Button label={t('paywall.checkAgain')} isLoading={flow.isRunning} onPress={flow.resendReceipts} />
           {doneButton}
         </>
       );

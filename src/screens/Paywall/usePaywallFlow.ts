@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -20,43 +19,51 @@ export interface PaywallFlow {
   status: PaywallStatus | null;
   purchaseError: PurchaseError | null;
   isPurchasing: boolean;
+  /** True during any of the three actions, including its sign-in. */
+  isRunning: boolean;
   purchasePlan(planId: string): Promise<void>;
   restorePurchases(): Promise<void>;
+  resendReceipts(): Promise<void>;
   showPlans(): void;
 }
 
 export function usePaywallFlow(onRestoreCancelled?: () => void): PaywallFlow {
   const { t } = useTranslation();
-  const { purchaseStore, services } = useRuntime();
-  const { phase, purchasePlan, restorePurchases } = useStore(purchaseStore);
+  const { purchaseStore, receiptStore, services } = useRuntime();
+  const { phase, outcome, purchasePlan, restorePurchases, clearOutcome } = useStore(purchaseStore);
   const isPremium = useIsPremium();
   const hasUnverifiedReceipt = useHasUnverifiedReceipt();
   const requireAccount = useRequireAccount();
-  const { runAction } = useExclusiveAction();
-  const [outcome, setOutcome] = useState<BillingOutcome | null>(null);
+  const { isRunning, runAction } = useExclusiveAction();
 
-  function showOutcome(newOutcome: BillingOutcome): void {
+  function runWithAccount(signInMessage: string, action: () => Promise<void>): Promise<void> {
+    return runAction(async () => {
+      if (await requireAccount(signInMessage)) await action();
+    });
+  }
+
+  function playOutcomeHaptic(newOutcome: BillingOutcome): void {
     if (newOutcome === 'purchased' || newOutcome === 'restored') services.haptics.play('success');
-    setOutcome(newOutcome);
   }
 
   return {
     status: getPaywallStatus({ phase, outcome, isPremium, hasUnverifiedReceipt }),
-    purchaseError: phase === 'idle' && isPurchaseError(outcome) ? outcome : null,
+    purchaseError: isPurchaseError(outcome) ? outcome : null,
     isPurchasing: phase === 'purchasing',
-    showPlans: () => setOutcome(null),
+    isRunning,
+    showPlans: clearOutcome,
 
     purchasePlan: (planId) =>
-      runAction(async () => {
-        if (await requireAccount(t('premium.signInToBuy'))) showOutcome(await purchasePlan(planId));
-      }),
+      runWithAccount(t('premium.signInToBuy'), async () => playOutcomeHaptic(await purchasePlan(planId))),
 
     restorePurchases: () =>
-      runAction(async () => {
-        if (!(await requireAccount(t('premium.signInToRestore')))) return;
+      runWithAccount(t('premium.signInToRestore'), async () => {
         const restoreOutcome = await restorePurchases();
         if (restoreOutcome === 'cancelled') onRestoreCancelled?.();
-        showOutcome(restoreOutcome);
+        playOutcomeHaptic(restoreOutcome);
       }),
+
+    resendReceipts: () =>
+      runWithAccount(t('premium.signInToRestore'), receiptStore.getState().resendReceipts),
   };
 }

@@ -6,6 +6,7 @@ import { getPlanPeriod } from '@/domain/plans';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRuntime, useServices } from '@/hooks/useRuntime';
+import { useTaskStore } from '@/hooks/useTaskStore';
 import { hasUnverifiedReceipt } from '@/store/receiptStore';
 
 interface Subscription {
@@ -40,9 +41,8 @@ export function useSubscription(): Subscription | null {
   };
 }
 
-/** Returns true while the signed-in user has paid and the server has not answered. */
+/** Returns true while the user has paid and the server has not answered, also if the session has expired. */
 export function useHasUnverifiedReceipt(): boolean {
-  const { entitlementStore, receiptStore } = useRuntime();
-  const accountId = useStore(entitlementStore, (state) => state.accountId);
-  return useStore(receiptStore, (state) => hasUnverifiedReceipt(state, accountId));
+  const accountId = useTaskStore((state) => state.accountId);
+  return useStore(useRuntime().receiptStore, (state) => hasUnverifiedReceipt(state, accountId));
 }
