@@ -48,6 +48,7 @@ test('Onboarding and Account on a small phone with large text', async ({ createD
 test('Onboarding in Arabic', async ({ device }) => {
   await setDeviceLocale(device, 'ar-EG');
   await device.launch({ showOnboarding: true });
+  await expect(device.page.getByText(/50/)).toBeVisible();
   await captureScreen(device, 'onboarding/arabic');
 });
 

@@ -65,6 +65,7 @@ for (const theme of ['light', 'dark']) {
   test(`purchase failures in the ${theme} theme`, async ({ device }) => {
     await launchSignedIn(device, 'Alex', launchOptions);
     await device.tapButton('Settings');
+    await device.getButton('Restore purchases').scrollIntoViewIfNeeded();
     await captureState(device, 'settings-free', 'Get Premium');
     await device.getRow('Get Premium').tap();
     await subscribeYearly(device, 'Cancel purchase');

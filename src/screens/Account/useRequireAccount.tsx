@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Sheet } from '@/components/sheet/Sheet';
 import { type CloseSheet, useOpenSheet } from '@/components/sheet/SheetContext';
 import { Text } from '@/components/Text';
+import { useAccountStore } from '@/hooks/useAccountStore';
 import { useRuntime } from '@/hooks/useRuntime';
 import { spacing } from '@/theme';
 
@@ -13,6 +14,7 @@ import { SignInButtons } from './SignInButtons';
 
 function SignInSheet({ message, onClose }: { message?: string; onClose: CloseSheet<true> }): ReactElement {
   const { t } = useTranslation();
+  const isSigningIn = useAccountStore((state) => state.signInProgress !== null);
 
   return (
     <Sheet title={t('signIn.title')} onDismiss={onClose}>
@@ -22,7 +24,7 @@ function SignInSheet({ message, onClose }: { message?: string; onClose: CloseShe
       </View>
       <View style={styles.group}>
         <SignInButtons onSignedIn={() => onClose(true)} />
-        <Button label={t('signIn.notNow')} variant="text" onPress={onClose} />
+        <Button label={t('signIn.notNow')} variant="text" isDisabled={isSigningIn} onPress={onClose} />
       </View>
     </Sheet>
   );

@@ -5,8 +5,10 @@ import { type TextInput as NativeTextInput, View } from 'react-native';
 import { FieldError } from '@/components/FieldError';
 import { Text } from '@/components/Text';
 import { TextInput } from '@/components/TextInput';
-import { findLinkedInviteCode, formatInviteCode } from '@/domain/invites';
+import { findLinkedInviteCode, formatInviteCode, INVITE_CODE_LENGTH } from '@/domain/invites';
 import { createStyles, iconSizes, radii, sizes, spacing } from '@/theme';
+
+const PLACEHOLDER = formatInviteCode('•'.repeat(INVITE_CODE_LENGTH));
 
 export type CodeError = 'wrong_length' | 'invite_not_valid';
 
@@ -40,6 +42,7 @@ export function InviteCodeField({
         label={t('sharing.inviteCode')}
         variant="titleMedium"
         value={value}
+        placeholder={PLACEHOLDER}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -31,7 +31,8 @@ export function OfferPage({ reason, flow, onClose }: OfferPageProps): ReactEleme
   const { plans, reloadPlans } = usePlans(isOffline);
   const [selectedId, setSelectedId] = useState<string>();
   const plan = plans?.find(({ id }) => id === selectedId) ?? plans?.[0];
-  const isStoreUnavailable = plans?.length === 0;
+  const hasNoPlans = plans?.length === 0;
+  const header = <OfferHeadline reason={reason} onClose={onClose} />;
   const subscribeLabel = plan
     ? t(`paywall.subscribeFor.${plan.period}`, { price: plan.displayPrice })
     : t('paywall.subscribe');
@@ -44,7 +45,7 @@ export function OfferPage({ reason, flow, onClose }: OfferPageProps): ReactEleme
       const message = t(`paywall.error.${flow.purchaseError}`);
       return <Banner icon="alert-circle-outline" tone="danger" message={message} style={styles.notice} />;
     }
-    if (isSignedIn || isStoreUnavailable) return null;
+    if (isSignedIn) return null;
     return (
       <Text variant="detail" isSecondary isCentered style={styles.notice}>
         {t('paywall.signInNeeded')}
@@ -52,9 +53,25 @@ export function OfferPage({ reason, flow, onClose }: OfferPageProps): ReactEleme
     );
   }
 
+  if (hasNoPlans && !isOffline) {
+    return (
+      <PaywallPage
+        header={header}
+        footer={<Button label={t('premium.restore')} onPress={flow.restorePurchases} />}
+      >
+        <BenefitList />
+        <Banner
+          icon="storefront-outline"
+          message={t('paywall.storeUnavailable')}
+          action={{ label: t('common.retry'), onPress: reloadPlans }}
+        />
+      </PaywallPage>
+    );
+  }
+
   return (
     <PaywallPage
-      header={<OfferHeadline reason={reason} onClose={onClose} />}
+      header={header}
       footer={
         <>
           {renderNotice()}
@@ -76,15 +93,8 @@ export function OfferPage({ reason, flow, onClose }: OfferPageProps): ReactEleme
       }
     >
       <BenefitList />
-      {!isStoreUnavailable && (
+      {!hasNoPlans && (
         <PlanPicker plans={plans} selectedPlan={plan} isLocked={flow.isPurchasing} onSelect={setSelectedId} />
-      )}
-      {isStoreUnavailable && !isOffline && (
-        <Banner
-          icon="storefront-outline"
-          message={t('paywall.storeUnavailable')}
-          action={{ label: t('common.retry'), onPress: reloadPlans }}
-        />
       )}
     </PaywallPage>
   );

@@ -77,6 +77,14 @@ describe('the plans', () => {
     expect(screen.getByRole('button', { name: SUBSCRIBE })).toBeEnabled();
   });
 
+  test('are replaced by Restore on a device without a store', async () => {
+    const { services } = await renderSignedIn();
+    jest.spyOn(services.billing, 'getPlans').mockResolvedValue([]);
+    await press(AD);
+    expect(screen.queryByRole('button', { name: /^Subscribe/ })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Restore purchases' })).toBeEnabled();
+  });
+
   test('cannot be bought offline', async () => {
     const { services } = await openPaywall();
     await act(async () => services.network.setConnected(false));

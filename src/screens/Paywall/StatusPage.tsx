@@ -27,6 +27,7 @@ export function StatusPage(props: StatusProps): ReactElement {
   const subscription = useSubscription();
   const isPremium = useIsPremium();
 
+  const { icon, isFailure } = STATUS_APPEARANCES[status];
   const isSuccess = status === 'purchased' || status === 'restored' || status === 'alreadyPremium';
   const title = t(`paywall.status.${status}.title`);
   const message = isSuccess
@@ -38,7 +39,7 @@ export function StatusPage(props: StatusProps): ReactElement {
     <PaywallPage
       header={
         <View style={styles.header}>
-          <StatusBadge key={status} icon={STATUS_APPEARANCES[status].icon} />
+          <StatusBadge key={status} icon={icon} />
           <Text
             role="heading"
             variant={getHeadlineVariant(title)}
@@ -55,18 +56,17 @@ export function StatusPage(props: StatusProps): ReactElement {
       }
       footer={<StatusButtons {...props} />}
     >
-      {isSuccess ? (
-        <BenefitList />
-      ) : (
+      {!isSuccess && (
         <View style={styles.advice}>
           <Icon name="information-circle-outline" color={accent.main} />
           <Text style={styles.adviceText}>{t(`paywall.status.${status}.advice`)}</Text>
         </View>
       )}
+      {!isFailure && <BenefitList />}
       {isSuccess && subscription?.paymentWarning ? (
         <Banner icon="card-outline" message={subscription.paymentWarning} />
       ) : null}
-      {isPremium && STATUS_APPEARANCES[status].primaryAction === 'restore' && (
+      {isFailure && isPremium && (
         <Banner icon="checkmark-circle-outline" tone="accent" message={t('paywall.stillPremium')} />
       )}
     </PaywallPage>

@@ -21,6 +21,16 @@ test('continues after a local user has signed in', async () => {
   expect(screen.getByText('Welcome to Premium')).toBeOnTheScreen();
 });
 
+test('offers no "Not now" once the sign-in is running', async () => {
+  await renderApp({
+    prepareServices: ({ network }) => network.setRoute('POST /auth/google', withholdResponse),
+  });
+  await press(AD);
+  await press(SUBSCRIBE);
+  await press('Continue with Google');
+  expect(screen.getByRole('button', { name: 'Not now' })).toBeDisabled();
+});
+
 test('opens the store once for a double tap', async () => {
   const { showPrompt } = await openPaywall();
   showPrompt.mockImplementation(withholdResponse);

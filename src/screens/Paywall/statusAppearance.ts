@@ -7,6 +7,8 @@ interface StatusAppearance {
   /** Null shows a spinner. */
   icon: IconName | null;
   primaryAction: StatusAction | null;
+  /** A failure has a warning color, and lists no benefits. */
+  isFailure?: true;
 }
 
 const SUCCESS: StatusAppearance = { icon: 'checkmark', primaryAction: 'continue' };
@@ -23,9 +25,9 @@ export const STATUS_APPEARANCES: Record<PaywallStatus, StatusAppearance> = {
   nothingToRestore: { icon: 'search-outline', primaryAction: 'showPlans' },
   expired: { icon: 'calendar-clear-outline', primaryAction: 'showPlans' },
   refunded: { icon: 'arrow-undo-outline', primaryAction: 'showPlans' },
-  otherAccount: { icon: 'person-circle-outline', primaryAction: 'close' },
-  invalidReceipt: { icon: 'alert-circle-outline', primaryAction: 'restore' },
-  offline: { icon: 'cloud-offline-outline', primaryAction: 'restore' },
-  storeError: { icon: 'storefront-outline', primaryAction: 'restore' },
-  serverError: { icon: 'alert-circle-outline', primaryAction: 'restore' },
+  otherAccount: { icon: 'person-circle-outline', primaryAction: 'close', isFailure: true },
+  invalidReceipt: { icon: 'alert-circle-outline', primaryAction: 'restore', isFailure: true },
+  offline: { icon: 'cloud-offline-outline', primaryAction: 'restore', isFailure: true },
+  storeError: { icon: 'storefront-outline', primaryAction: 'restore', isFailure: true },
+  serverError: { icon: 'alert-circle-outline', primaryAction: 'restore', isFailure: true },
 };
