@@ -12,6 +12,7 @@ import { useServices } from '@/hooks/useRuntime';
 import { joinPhrases } from '@/i18n/joinPhrases';
 import type { Ad } from '@/services/adSlot';
 import { createStyles, sizes, spacing } from '@/theme';
+import { MAX_BAR_FONT_SCALE } from '@/theme/fontScale';
 
 import { usePaywall } from '../Paywall/usePaywall';
 
@@ -37,10 +38,10 @@ function AdContent(): ReactElement {
       >
         {!ad && <Logo size={sizes.swatch} />}
         <View style={styles.texts}>
-          <Text variant="label" numberOfLines={1}>
+          <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} variant="label" numberOfLines={1}>
             {title}
           </Text>
-          <Text variant="detail" isSecondary numberOfLines={2}>
+          <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} variant="detail" isSecondary numberOfLines={2}>
             {body}
           </Text>
         </View>

@@ -20,6 +20,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useContainingList, useTaskStore } from '@/hooks/useTaskStore';
 import { isolateText } from '@/i18n/isolateText';
 import { createStyles, durations, sizes, spacing, useTheme } from '@/theme';
+import { MAX_BAR_FONT_SCALE } from '@/theme/fontScale';
 
 import { LevelMenuButton } from './LevelMenuButton';
 import { useNodeEditor } from './useNodeEditor';
@@ -57,10 +58,16 @@ export function LevelTopBar({ nodeId, scrollOffset, isHeaderHidden }: LevelTopBa
       {node && list && (
         <>
           <Animated.View aria-hidden style={[styles.summary, summaryStyle]}>
-            <Text variant="heading" color={color} numberOfLines={1} style={styles.title}>
+            <Text
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              variant="heading"
+              color={color}
+              numberOfLines={1}
+              style={styles.title}
+            >
               {isolateText(getNodeTitle(node))}
             </Text>
-            <Text variant="detailStrong" color={color}>
+            <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} variant="detailStrong" color={color}>
               {formatPercent(getProgressPercent(node))}
             </Text>
           </Animated.View>
