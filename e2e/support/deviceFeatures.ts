@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import { signIn } from './account';
@@ -27,7 +28,11 @@ export async function setReminder(device, time, offsetLabel) {
   await device.tapButton('Add time');
   await device.page.getByLabel('time picker').fill(time);
   await device.getRow('Remind me').tap();
-  await device.page.getByRole('radio', { name: new RegExp(`^${offsetLabel}`) }).tap();
+  const picker = device.page.getByRole('dialog', { name: 'Remind me' });
+  // While the sheet slides in, a tap can reach the next option.
+  await expect(picker.getByRole('button', { name: 'Cancel' })).toBeInViewport({ ratio: 1 });
+  await picker.getByRole('radio', { name: new RegExp(`^${offsetLabel}`) }).tap();
+  await expect(device.getRow('Remind me')).toContainText(offsetLabel);
 }
 
 async function signInWithPremium(device) {
