@@ -1,4 +1,4 @@
-import { needsEnglishNames, resolveHolidayCountry } from './holidays';
+import { getGridName, needsEnglishNames, resolveHolidayCountry } from './holidays';
 
 test.each([
   ['JP', 'DE', 'JP'],
@@ -15,4 +15,12 @@ test.each([
   ['DE', 'en', true],
 ])('needsEnglishNames(%s, %s) is %s', (country, language, expected) => {
   expect(needsEnglishNames(country, language)).toBe(expected);
+});
+
+test.each([
+  ['1. Weihnachtstag', true, '1. Weihnachtstag'],
+  ['क्रिसमस', true, 'Christmas Day'],
+  ['क्रिसमस', false, 'क्रिसमस'],
+])('the grid name of %s with needsEnglishName=%s is %s', (localName, needsEnglishName, expected) => {
+  expect(getGridName({ localName, name: 'Christmas Day' }, needsEnglishName)).toBe(expected);
 });

@@ -27,6 +27,7 @@ const COUNTRIES_BY_LANGUAGE: Partial<Record<string, HolidayCountry[]>> = {
   de: ['AT', 'CH', 'DE'],
   es: ['AR', 'CL', 'CO', 'ES', 'MX'],
   fr: ['FR'],
+  hi: ['IN'],
   id: ['ID'],
   ja: ['JP'],
   ko: ['KR'],
@@ -34,6 +35,8 @@ const COUNTRIES_BY_LANGUAGE: Partial<Record<string, HolidayCountry[]>> = {
   ru: ['RU'],
   tr: ['TR'],
 };
+
+const LATIN_LETTER = /[a-z]/i;
 
 /** Returns the chosen country or else the device's region, and null if that is not a supported country. */
 export function resolveHolidayCountry(
@@ -46,6 +49,11 @@ export function resolveHolidayCountry(
 /** Returns true if a reader of `language` may need the English names of the holidays of `country`. */
 export function needsEnglishNames(country: HolidayCountry, language: string): boolean {
   return !COUNTRIES_BY_LANGUAGE[language]?.includes(country);
+}
+
+/** Returns the one name that fits in the month grid: `localName`, unless it is in a foreign, non-Latin script. */
+export function getGridName({ localName, name }: Holiday, needsEnglishName: boolean): string {
+  return needsEnglishName && !LATIN_LETTER.test(localName) ? name : localName;
 }
 
 export function getHolidaysOnDay(holidays: readonly Holiday[], date: Date): Holiday[] {

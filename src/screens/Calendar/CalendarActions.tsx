@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { spacing } from '@/theme';
 
 import { useHolidayCountry } from './useHolidayCountry';
 
@@ -39,6 +40,12 @@ export function CalendarActions({ isTodaySelected, onSelectToday }: CalendarActi
 }
 
 const styles = StyleSheet.create({
-  actions: { flex: 1, flexDirection: 'row', flexWrap: 'wrap-reverse', justifyContent: 'flex-end' },
+  actions: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'flex-end',
+    paddingStart: spacing.xs,
+  },
   country: { flexShrink: 1 },
 });

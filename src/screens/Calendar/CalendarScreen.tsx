@@ -34,6 +34,7 @@ export function CalendarScreen(): ReactElement {
   const taskIdsByDay = useTreeQuery(useCallback((tree) => getTaskIdsByDay(tree, month), [month]));
   const dayTaskIds = taskIdsByDay.get(selectedDate.getDate());
   const dayHolidays = getHolidaysOnDay(holidays, selectedDate);
+  const showsEnglishNames = country !== null && needsEnglishNames(country, i18n.language);
 
   const header = (
     <>
@@ -45,6 +46,7 @@ export function CalendarScreen(): ReactElement {
             today={today}
             selectedDate={selectedDate}
             holidays={holidays}
+            showsEnglishNames={showsEnglishNames}
             taskIdsByDay={taskIdsByDay}
             onSelectDate={selectDate}
           />
@@ -62,7 +64,7 @@ export function CalendarScreen(): ReactElement {
         <HolidayRow
           key={holiday.localName}
           holiday={holiday}
-          showsEnglishName={country !== null && needsEnglishNames(country, i18n.language)}
+          showsEnglishName={showsEnglishNames}
           isFirst={index === 0}
         />
       ))}

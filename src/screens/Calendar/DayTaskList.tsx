@@ -6,6 +6,7 @@ import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { useLevelNavigation } from '@/hooks/useLevelNavigation';
 import { usePathText } from '@/hooks/usePathText';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { SNACKBAR_CLEARANCE } from '@/hooks/useSnackbar';
 import { useTaskStore } from '@/hooks/useTaskStore';
 
 import { EmptyDay } from './EmptyDay';
@@ -36,7 +37,7 @@ interface DayTaskListProps {
 }
 
 export function DayTaskList({ taskIds = [], hasHolidays, header, footer }: DayTaskListProps): ReactElement {
-  const paddingBottom = useBottomPadding();
+  const paddingBottom = useBottomPadding() + SNACKBAR_CLEARANCE;
   const refreshControl = useRefreshControl();
 
   return (

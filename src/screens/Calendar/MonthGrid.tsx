@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { getMonthWeeks } from '@/domain/calendarMonth';
-import { getHolidaysOnDay, type Holiday } from '@/domain/holidays';
+import { getGridName, getHolidaysOnDay, type Holiday } from '@/domain/holidays';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLocalePreferences } from '@/hooks/useLocalePreferences';
 import { joinPhrases } from '@/i18n/joinPhrases';
@@ -18,6 +18,7 @@ interface MonthGridProps {
   today: Date;
   selectedDate: Date;
   holidays: readonly Holiday[];
+  showsEnglishNames: boolean;
   taskIdsByDay: ReadonlyMap<number, readonly string[]>;
   onSelectDate: (date: Date) => void;
 }
@@ -27,6 +28,7 @@ export function MonthGrid({
   today,
   selectedDate,
   holidays,
+  showsEnglishNames,
   taskIdsByDay,
   onSelectDate,
 }: MonthGridProps): ReactElement {
@@ -53,7 +55,9 @@ export function MonthGrid({
                   isToday={isSameDay(date, today)}
                   isSelected={isSameDay(date, selectedDate)}
                   holidayNames={joinPhrases(
-                    getHolidaysOnDay(holidays, date).map(({ localName }) => localName),
+                    getHolidaysOnDay(holidays, date).map((holiday) =>
+                      getGridName(holiday, showsEnglishNames),
+                    ),
                   )}
                   taskIds={taskIdsByDay.get(date.getDate())}
                   onPress={onSelectDate}
