@@ -13,5 +13,5 @@ class SharedConnectionPool(ConnectionPool):
 
     @classmethod
     @functools.cache
-    def from_url(cls, url: str, **options: Any) -> "SharedConnectionPool":  # type: ignore[override]
+    def from_url(cls, url: str, **options: Any) -> "SharedConnectionPool":
         return super().from_url(url, **options)

@@ -19,8 +19,6 @@ class SyncClient(httpx.AsyncClient):
             base_url=f"http://{address}",
             # The release settings redirect requests that did not pass through a TLS proxy.
             headers={"Authorization": f"Bearer {access_token}", "X-Forwarded-Proto": "https"},
-            # Shorter than uvicorn's 5 s, so that no request is sent on a connection as it closes.
-            limits=httpx.Limits(keepalive_expiry=2),
             timeout=TIMEOUT_SECONDS,
             trust_env=False,
             verify=SSL_CONTEXT,

@@ -46,6 +46,8 @@ class Deployment(ExitStack):
         port = find_free_port()
         command = [sys.executable, "-m", "uvicorn", "config.asgi:application", "--lifespan", "off"]
         command += ["--host", HOST, "--port", port, "--workers", worker_count, "--no-access-log"]
+        # Far longer than httpx's 5 s, so that no request is sent on a connection as it closes.
+        command += ["--timeout-keep-alive", 600]
         ready_text = "Uvicorn running" if worker_count == 1 else "Started server process"
         process = await self.start_process(
             f"uvicorn-{port}", command, ready_text=ready_text, ready_count=worker_count
