@@ -88,7 +88,6 @@ export function InviteCode({
 const styles = StyleSheet.create({
   code: {
     paddingTop: spacing.xs,
-    marginBottom: -spacing.sm,
     letterSpacing: spacing.xxs,
     writingDirection: 'ltr',
   },
