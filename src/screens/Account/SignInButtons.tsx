@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { OperationProgress } from '@/components/OperationProgress';
 import { useAccountStore } from '@/hooks/useAccountStore';
 import { spacing } from '@/theme';
 
-import { MergeProgress } from './MergeProgress';
 import { useSignIn } from './useSignIn';
 
 const PROVIDER_BUTTONS = [
@@ -22,7 +22,7 @@ export function SignInButtons({ onSignedIn }: { onSignedIn?: () => void }): Reac
   const { failure, signIn } = useSignIn(onSignedIn);
 
   if (progress && progress.mergedFraction !== null)
-    return <MergeProgress fraction={progress.mergedFraction} />;
+    return <OperationProgress label={t('signIn.merging')} progress={progress.mergedFraction} />;
 
   return (
     <View style={styles.buttons}>

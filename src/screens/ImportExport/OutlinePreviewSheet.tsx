@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { OperationProgress } from '@/components/OperationProgress';
 import { Sheet } from '@/components/sheet/Sheet';
 import type { CloseSheet } from '@/components/sheet/SheetContext';
 import { Text } from '@/components/Text';
@@ -16,7 +17,6 @@ import { shortenTitle } from '@/i18n/shortenTitle';
 import { commitInBatches } from '@/store/commitInBatches';
 import { AccentProvider, spacing } from '@/theme';
 
-import { ImportProgress } from './ImportProgress';
 import { OutlinePreviewList } from './OutlinePreviewList';
 
 interface OutlinePreviewSheetProps {
@@ -89,7 +89,7 @@ export function OutlinePreviewSheet({
               <Button label={t('common.cancel')} variant="text" onPress={dismissUnlessAdding} />
             </>
           ) : (
-            <ImportProgress progress={progress} />
+            <OperationProgress label={t('import.adding')} progress={progress} />
           )}
         </View>
       </Sheet>

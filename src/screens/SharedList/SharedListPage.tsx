@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,6 +34,10 @@ export function SharedListPage({ list }: { list: TaskList }): ReactElement {
   const user = useAccountStore((state) => state.user);
   const actions = useSharingActions(list);
   const canManage = user !== null && isListOwner(list, user.id);
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // The invite code appears at the top, and the button that shares can be below the first screenful.
+  useEffect(() => scrollViewRef.current?.scrollTo({ y: 0, animated: false }), [list.shared]);
 
   return (
     <View style={styles.screen}>
@@ -41,7 +45,11 @@ export function SharedListPage({ list }: { list: TaskList }): ReactElement {
         <BackButton color={color} />
         <OfflinePill />
       </View>
-      <ScrollView bounces={false} contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <ScrollView
+        ref={scrollViewRef}
+        bounces={false}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
         <TintedHeader>
           <Text variant="detailStrong" color={color}>
             {list.shared ? t('sharing.sharedList') : t('sharing.privateList')}

@@ -1,26 +1,31 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ProgressBar } from '@/components/ProgressBar';
-import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
 import { createStyles, radii, sizes, spacing } from '@/theme';
 
-/** Replaces the two sign-in buttons while the device's lists are merged into the account. */
-export function MergeProgress({ fraction }: { fraction: number }): ReactElement {
-  const { t } = useTranslation();
+import { ProgressBar } from './ProgressBar';
+import { Text } from './Text';
+
+interface OperationProgressProps {
+  label: string;
+  /** From 0 to 1. */
+  progress: number;
+}
+
+/** The progress of a long operation. It is as high as the two buttons that it replaces. */
+export function OperationProgress({ label, progress }: OperationProgressProps): ReactElement {
   const styles = useStyles();
   const { formatPercent } = useFormatter();
-  const percent = Math.floor(fraction * 100);
-  useAnnouncement(t('signIn.merging'));
+  const percent = Math.floor(progress * 100);
+  useAnnouncement(label);
 
   return (
     <View
       accessible
       role="progressbar"
-      aria-label={t('signIn.merging')}
+      aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
@@ -28,13 +33,13 @@ export function MergeProgress({ fraction }: { fraction: number }): ReactElement 
     >
       <View style={styles.labels}>
         <Text variant="label" style={styles.message}>
-          {t('signIn.merging')}
+          {label}
         </Text>
         <Text variant="label" isSecondary>
           {formatPercent(percent)}
         </Text>
       </View>
-      <ProgressBar segments={[fraction]} />
+      <ProgressBar segments={[progress]} />
     </View>
   );
 }
