@@ -12,7 +12,9 @@ test('an all-day reminder stays at 09:00 local time after the time zone changes'
   async function getFireTime(timezoneId) {
     await device.session.send('Emulation.setTimezoneOverride', { timezoneId });
     await runReconcilers(device);
-    return device.page.evaluate(() => window.stepwell.services.notifications.getScheduled()[0].fireAt);
+    return device.page.evaluate(
+      () => window.stepwell.services.notifications.getScheduledReminders()[0].fireAt,
+    );
   }
 
   expect(await getFireTime('Europe/Berlin')).toEqual(new Date('2090-07-20T09:00+02:00'));

@@ -8,5 +8,5 @@ interface FakeHaptics extends Haptics {
 
 export const createFakeHaptics: FakeFactory<FakeHaptics> = () => {
   const playedEffects: HapticEffect[] = [];
-  return { playedEffects, play: (effect) => void playedEffects.push(effect) };
+  return { playedEffects, playEffect: (effect) => void playedEffects.push(effect) };
 };

@@ -27,7 +27,7 @@ export const createFakeIdentity: FakeFactory<FakeIdentity> = ({ showPrompt }) =>
       nextIdToken = idToken;
     },
 
-    async authenticate(provider) {
+    async authenticateUser(provider) {
       const title = `Choose a test account for ${PROVIDER_NAMES[provider]}`;
       const idToken = nextIdToken ?? ID_TOKENS_BY_CHOICE[await showPrompt({ title, choices: CHOICES })];
       nextIdToken = null;

@@ -9,7 +9,7 @@ const MAX_TIMEOUT_MS = 2 ** 31 - 1;
 
 interface FakeNotifications extends Notifications, FakePermission {
   /** The pending notifications, soonest first. */
-  getScheduled(): ReminderNotification[];
+  getScheduledReminders(): ReminderNotification[];
   /** Acts on the task's notification, as the user would. */
   sendResponse(taskId: string, action: 'Open' | 'Complete'): Promise<void>;
 }
@@ -51,7 +51,7 @@ export const createFakeNotifications: FakeFactory<FakeNotifications> = (environm
   return {
     ...createFakePermission(environment, 'notifications'),
     sendResponse,
-    getScheduled: () =>
+    getScheduledReminders: () =>
       [...pendingByTaskId.values()]
         .map(({ reminder }) => reminder)
         .sort((first, second) => first.fireAt.getTime() - second.fireAt.getTime()),

@@ -14,7 +14,7 @@ export const createFakeScreenReader: FakeFactory<FakeScreenReader> = () => {
     announcements: [],
     focusTarget: null,
     isEnabled: () => fake.isOn,
-    announce: (message) => void fake.announcements.push(message),
+    announceMessage: (message) => void fake.announcements.push(message),
     moveFocus(target) {
       fake.focusTarget = target;
     },

@@ -19,12 +19,12 @@ interface SessionOptions {
   publicClient: ApiClient;
   storeCredentials(credentials: Credentials): Promise<void>;
   /** Called when the server answers a refresh with 401, and for no other failure. */
-  onRefreshRefused(): void;
+  onRefreshRejected(): void;
 }
 
 export function createSession(
   initialCredentials: Credentials,
-  { publicClient, storeCredentials, onRefreshRefused }: SessionOptions,
+  { publicClient, storeCredentials, onRefreshRejected }: SessionOptions,
 ): Session {
   let credentials = initialCredentials;
   let pendingRefresh: Promise<void> | null = null;
@@ -44,7 +44,7 @@ export function createSession(
       credentials = refreshed;
     } catch (error) {
       if (!isUnauthorized(error)) throw error;
-      if (isActive) onRefreshRefused();
+      if (isActive) onRefreshRejected();
       throw createSignedOutError();
     }
   }

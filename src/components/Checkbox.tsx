@@ -28,7 +28,7 @@ export function Checkbox({ isChecked, progress = 0 }: CheckboxProps): ReactEleme
   useEffect(() => {
     if (isChecked && !wasChecked.current) {
       scale.set(
-        withSequence(withTiming(scales.popped, { duration: durations.short }), withSpring(1, spring)),
+        withSequence(withTiming(scales.checked, { duration: durations.short }), withSpring(1, spring)),
       );
     }
     wasChecked.current = isChecked;

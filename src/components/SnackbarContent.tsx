@@ -32,7 +32,7 @@ export function SnackbarContent({ entry, hasOlderEntry }: SnackbarContentProps):
 
   function handleUndo(): void {
     snackbarStore.getState().undoEntry(entry.id);
-    services.screenReader.announce(t('undo.undone'));
+    services.screenReader.announceMessage(t('undo.undone'));
   }
 
   return (

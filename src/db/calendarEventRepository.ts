@@ -1,4 +1,5 @@
-import { defineTable } from './table';
+import { defineTable, runWithJsonChunks } from './table';
+import type { Database } from './types';
 
 /** Links a task to its event in the device calendar. It belongs to one device and never syncs. */
 export interface CalendarLink {
@@ -16,3 +17,12 @@ export const calendarEventTable = defineTable<CalendarLink>('calendar_events', {
   eventId: 'text',
   fingerprint: 'text',
 });
+
+export function remapCalendarEventRows(
+  database: Database,
+  newIdsByOldId: ReadonlyMap<string, string>,
+): Promise<void> {
+  const sql =
+    'UPDATE calendar_events SET task_id = value ->> 1 FROM json_each(?) WHERE task_id = value ->> 0';
+  return runWithJsonChunks(database, sql, [...newIdsByOldId]);
+}

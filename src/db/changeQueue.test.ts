@@ -16,39 +16,39 @@ beforeEach(async () => {
   queue = createChangeQueue({ keyValueStorage, createId: randomUUID });
 });
 
-function appendChanges(count, notes = 'Notes') {
+function appendNoteChanges(count, notes = 'Notes') {
   const change = {
     entity: 'task',
     entityId: 'task',
     op: 'upsert',
     payload: { notes, updatedAt: NOW.toISOString() },
   };
-  return queue.append(Array(count).fill(change), NOW);
+  return queue.appendChanges(Array(count).fill(change), NOW);
 }
 
 async function reloadQueue() {
   queue = createChangeQueue({ keyValueStorage, createId: randomUUID });
-  await queue.load();
+  await queue.loadChanges();
 }
 
 test('splits one action at 500 changes', () => {
-  expect(appendChanges(1001).map(([, json]) => JSON.parse(json).length)).toEqual([500, 500, 1]);
+  expect(appendNoteChanges(1001).map(([, json]) => JSON.parse(json).length)).toEqual([500, 500, 1]);
 });
 
 test('splits one action at 1 MB', () => {
-  const byteCounts = appendChanges(200, LONGEST_NOTES).map(([, json]) => Buffer.byteLength(json));
+  const byteCounts = appendNoteChanges(200, LONGEST_NOTES).map(([, json]) => Buffer.byteLength(json));
 
   expect(Math.max(...byteCounts)).toBeLessThanOrEqual(1_000_000);
 });
 
 test('fills a batch with the oldest actions, up to 500 changes', () => {
-  [200, 300, 1].forEach((count) => appendChanges(count));
+  [200, 300, 1].forEach((count) => appendNoteChanges(count));
 
-  expect(queue.getBatch()).toEqual(queue.getAll().slice(0, 500));
+  expect(queue.getBatch()).toEqual(queue.getAllChanges().slice(0, 500));
 });
 
 test('keeps a batch within 10 MB', () => {
-  appendChanges(500, '😀'.repeat(5000));
+  appendNoteChanges(500, '😀'.repeat(5000));
 
   const batch = queue.getBatch();
 
@@ -57,32 +57,32 @@ test('keeps a batch within 10 MB', () => {
 });
 
 test('keeps changes that were appended after the batch was read', () => {
-  const [[sentKey]] = appendChanges(2);
+  const [[sentKey]] = appendNoteChanges(2);
   const batch = queue.getBatch();
-  appendChanges(1, 'Later');
+  appendNoteChanges(1, 'Later');
 
   expect(queue.removeBatch(batch)).toEqual([sentKey]);
-  expect(queue.getByEntityId('task')).toMatchObject([{ payload: { notes: 'Later' } }]);
+  expect(queue.getEntityChanges('task')).toMatchObject([{ payload: { notes: 'Later' } }]);
 });
 
 test('ignores a batch from before the queue was cleared', () => {
-  appendChanges(1);
+  appendNoteChanges(1);
   const batch = queue.getBatch();
-  queue.clear();
-  appendChanges(1);
+  queue.clearChanges();
+  appendNoteChanges(1);
 
   queue.removeBatch(batch);
 
-  expect(queue.getCount()).toBe(1);
+  expect(queue.getChangeCount()).toBe(1);
 });
 
 test('keeps the order of actions across restarts', async () => {
   const expected = Array.from({ length: 12 }, (_, index) => `Action ${index}`);
 
   for (const notes of expected) {
-    await keyValueStorage.multiSet(appendChanges(1, notes));
+    await keyValueStorage.multiSet(appendNoteChanges(1, notes));
     await reloadQueue();
   }
 
-  expect(queue.getAll().map((change) => change.payload.notes)).toEqual(expected);
+  expect(queue.getAllChanges().map((change) => change.payload.notes)).toEqual(expected);
 });

@@ -22,16 +22,16 @@ interface Segment {
  * store or the keys to remove, which the caller passes to the `Writer`.
  */
 export interface ChangeQueue {
-  load(): Promise<void>;
-  getCount(): number;
-  getAll(): PendingChange[];
-  getByEntityId(entityId: string): readonly PendingChange[];
+  loadChanges(): Promise<void>;
+  getChangeCount(): number;
+  getAllChanges(): PendingChange[];
+  getEntityChanges(entityId: string): readonly PendingChange[];
   /** Returns the oldest changes that fit in one push. */
   getBatch(): PendingChange[];
-  append(changes: readonly (Change | SettingsChange)[], now: Date): KeyValuePair[];
+  appendChanges(changes: readonly (Change | SettingsChange)[], now: Date): KeyValuePair[];
   /** Removes a result of `getBatch`. Changes that are no longer queued are ignored. */
   removeBatch(batch: readonly PendingChange[]): string[];
-  clear(): string[];
+  clearChanges(): string[];
 }
 
 function getMaxByteCount(json: string): number {
@@ -73,7 +73,7 @@ export function createChangeQueue({
   }
 
   return {
-    async load() {
+    async loadChanges() {
       const keys = (await keyValueStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX)).sort();
       const jsonByKey = new Map(keys.length > 0 ? await keyValueStorage.multiGet(keys) : []);
       for (const key of keys) {
@@ -87,9 +87,9 @@ export function createChangeQueue({
       }
     },
 
-    getCount: () => changeCount,
-    getAll: () => segments.flatMap((segment) => segment.changes),
-    getByEntityId: (entityId) => changesByEntityId.get(entityId) ?? [],
+    getChangeCount: () => changeCount,
+    getAllChanges: () => segments.flatMap((segment) => segment.changes),
+    getEntityChanges: (entityId) => changesByEntityId.get(entityId) ?? [],
 
     getBatch() {
       const batch: PendingChange[] = [];
@@ -102,7 +102,7 @@ export function createChangeQueue({
       return batch;
     },
 
-    append(changes, now) {
+    appendChanges(changes, now) {
       const createdAt = now.toISOString();
       const drafts: (Segment & { jsonItems: string[] })[] = [];
       for (const change of changes) {
@@ -136,6 +136,6 @@ export function createChangeQueue({
       return removeOldestSegments(firstUnsentIndex === -1 ? segments.length : firstUnsentIndex);
     },
 
-    clear: () => removeOldestSegments(segments.length),
+    clearChanges: () => removeOldestSegments(segments.length),
   };
 }

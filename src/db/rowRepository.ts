@@ -2,7 +2,7 @@ import type { Rows } from '@/domain/changes';
 import type { RowUpdate } from '@/domain/tree/types';
 import type { Task, TaskList } from '@/domain/types';
 
-import { defineTable, runWithJsonChunks } from './table';
+import { defineTable } from './table';
 import type { Database } from './types';
 
 const listTable = defineTable<TaskList>('lists', {
@@ -58,13 +58,4 @@ export function deleteAccountRows(database: Database): Promise<void> {
     DELETE FROM memberships;
     UPDATE sync_state SET account_id = NULL, cursor_since = NULL, cursor_after_id = NULL;
   `);
-}
-
-export function remapCalendarEventRows(
-  database: Database,
-  newIdsByOldId: ReadonlyMap<string, string>,
-): Promise<void> {
-  const sql =
-    'UPDATE calendar_events SET task_id = value ->> 1 FROM json_each(?) WHERE task_id = value ->> 0';
-  return runWithJsonChunks(database, sql, [...newIdsByOldId]);
 }

@@ -14,7 +14,7 @@ export interface Write {
 
 /** Serializes all writes to the database and the key-value storage. */
 export interface Writer {
-  /** Stores `write` after all earlier ones. A failed write is retried, and holds back the later ones. */
+  /** Stores `write` after all earlier ones. A failed write is retried, and blocks the later ones. */
   enqueue(write: Write): void;
   /** Stores all enqueued writes now. Rejects if one fails. */
   flush(): Promise<void>;
@@ -40,7 +40,7 @@ export function createWriter({
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isClosed = false;
 
-  function serialize<Result>(operation: () => Promise<Result>): Promise<Result> {
+  function runInSequence<Result>(operation: () => Promise<Result>): Promise<Result> {
     const result = lastOperation.then(operation);
     lastOperation = result.catch(() => undefined);
     return result;
@@ -78,7 +78,7 @@ export function createWriter({
 
   /** A failure reaches the failure listeners, so nothing awaits the result. */
   function startFlush(): void {
-    void serialize(storePendingWrites);
+    void runInSequence(storePendingWrites);
   }
 
   return {
@@ -87,10 +87,10 @@ export function createWriter({
       startFlush();
     },
 
-    flush: () => serialize(storePendingWrites),
+    flush: () => runInSequence(storePendingWrites),
 
     runTransaction: (operation) =>
-      serialize(async () => {
+      runInSequence(async () => {
         await storePendingWrites();
         return runInTransaction(database, operation);
       }),

@@ -34,7 +34,7 @@ export interface RowSource {
   getTask(id: string): Task | undefined;
 }
 
-/** Returns `now`, or 1 ms after `previous` if that is later, so an edit beats the value that its author saw. */
+/** Returns `now`, or 1 ms after `previous` if that is later, so last-write-wins orders an edit after `previous`. */
 export function getNextTimestamp(now: Date, previous: Timestamp): Timestamp {
   return new Date(Math.max(now.getTime(), Date.parse(previous) + 1)).toISOString();
 }

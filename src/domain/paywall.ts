@@ -49,7 +49,7 @@ function getPremiumStatus(outcome: BillingOutcome | null): PaywallStatus {
   }
 }
 
-/** Returns null if the Paywall shows the plans. It never does for a user who has paid. */
+/** Returns null if the Paywall shows the plans, which requires `isPremium` and `hasUnverifiedReceipt` to be false. */
 export function getPaywallStatus({
   phase,
   outcome,

@@ -1,3 +1,5 @@
+import { floorToPercent } from './percent';
+
 export const PLAN_IDS = {
   yearly: 'stepwell.premium.yearly',
   monthly: 'stepwell.premium.monthly',
@@ -32,5 +34,5 @@ export function getSavingPercent(plan: Plan, plans: readonly Plan[]): number {
   const monthlyPrice = plans.find(({ period }) => period === 'monthly')?.price;
   if (!monthlyPrice) return 0;
   const saving = 1 - getPricePerMonth(plan) / monthlyPrice;
-  return Math.max(0, Math.floor(saving * 100 + 1e-9));
+  return Math.max(0, floorToPercent(saving));
 }

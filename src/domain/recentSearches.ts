@@ -1,4 +1,4 @@
-import { normalizeSearchText } from './search';
+import { normalizeSearchText } from './normalizeSearchText';
 
 const MAX_RECENT_SEARCH_COUNT = 8;
 

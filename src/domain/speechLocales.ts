@@ -1,19 +1,19 @@
 /** The languages of voice entry: the 12 interface languages, Italian and Mandarin Chinese. */
 export const SPEECH_LANGUAGES = [
-  { code: 'en', locale: 'en-US', nativeName: 'English' },
-  { code: 'tr', locale: 'tr-TR', nativeName: 'Türkçe' },
-  { code: 'de', locale: 'de-DE', nativeName: 'Deutsch' },
-  { code: 'fr', locale: 'fr-FR', nativeName: 'Français' },
-  { code: 'es', locale: 'es-ES', nativeName: 'Español' },
-  { code: 'pt', locale: 'pt-BR', nativeName: 'Português' },
-  { code: 'ru', locale: 'ru-RU', nativeName: 'Русский' },
-  { code: 'hi', locale: 'hi-IN', nativeName: 'हिन्दी' },
-  { code: 'id', locale: 'id-ID', nativeName: 'Bahasa Indonesia' },
-  { code: 'ar', locale: 'ar-SA', nativeName: 'العربية' },
-  { code: 'ja', locale: 'ja-JP', nativeName: '日本語' },
-  { code: 'ko', locale: 'ko-KR', nativeName: '한국어' },
-  { code: 'it', locale: 'it-IT', nativeName: 'Italiano' },
-  { code: 'zh', locale: 'zh-CN', nativeName: '普通话' },
+  { code: 'en', locale: 'en-US' },
+  { code: 'tr', locale: 'tr-TR' },
+  { code: 'de', locale: 'de-DE' },
+  { code: 'fr', locale: 'fr-FR' },
+  { code: 'es', locale: 'es-ES' },
+  { code: 'pt', locale: 'pt-BR' },
+  { code: 'ru', locale: 'ru-RU' },
+  { code: 'hi', locale: 'hi-IN' },
+  { code: 'id', locale: 'id-ID' },
+  { code: 'ar', locale: 'ar-SA' },
+  { code: 'ja', locale: 'ja-JP' },
+  { code: 'ko', locale: 'ko-KR' },
+  { code: 'it', locale: 'it-IT' },
+  { code: 'zh', locale: 'zh-CN' },
 ] as const;
 
 type SpeechLanguage = (typeof SPEECH_LANGUAGES)[number];

@@ -5,5 +5,5 @@ import { useServices } from './useRuntime';
 /** Has the screen reader speak `message` on mount and whenever it changes. */
 export function useAnnouncement(message: string): void {
   const { screenReader } = useServices();
-  useEffect(() => screenReader.announce(message), [screenReader, message]);
+  useEffect(() => screenReader.announceMessage(message), [screenReader, message]);
 }

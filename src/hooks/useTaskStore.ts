@@ -27,7 +27,7 @@ export function useContainingList(nodeId: string): TaskList | undefined {
 
 /** Returns the id that the row `nodeId` has now. Signing in gives every local row a new id. */
 export function useCurrentNodeId(nodeId: string): string {
-  return useTaskStore((state) => state.mergedIds.get(nodeId) ?? nodeId);
+  return useTaskStore((state) => state.newIdsByOldId.get(nodeId) ?? nodeId);
 }
 
 /** Returns the title of the list or task `nodeId`, or an empty string if it does not exist. */

@@ -10,8 +10,8 @@ import type { DeviceLocale } from '@/services/deviceLocale';
 
 import { getFormatter } from './formatter';
 import { isolateText } from './isolateText';
-import { LANGUAGE_DEFINITIONS } from './languages';
 import en from './locales/en.json';
+import { TRANSLATION_LOADERS } from './translationLoaders';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -34,7 +34,7 @@ export function activateLanguage(languageSetting: Language | null, deviceLocale:
   const language = languageSetting ?? findSupportedLanguage(preferences.languageTags);
 
   if (!i18next.hasResourceBundle(language, 'translation')) {
-    i18next.addResourceBundle(language, 'translation', LANGUAGE_DEFINITIONS[language].loadTranslations());
+    i18next.addResourceBundle(language, 'translation', TRANSLATION_LOADERS[language]());
   }
   // The built-in `number` format ignores the device's region.
   i18next.services.formatter?.add('number', getFormatter(language, preferences).formatNumber);

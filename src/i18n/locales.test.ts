@@ -1,6 +1,6 @@
 import { LANGUAGES } from '@/domain/settings';
 
-import { LANGUAGE_DEFINITIONS } from './languages';
+import { TRANSLATION_LOADERS } from './translationLoaders';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 const COUNT_PLACEHOLDER = '{{count, number}}';
@@ -12,7 +12,7 @@ function flattenStrings(section, prefix = '') {
 }
 
 function loadStrings(language) {
-  return new Map(flattenStrings(LANGUAGE_DEFINITIONS[language].loadTranslations()));
+  return new Map(flattenStrings(TRANSLATION_LOADERS[language]()));
 }
 
 const englishStrings = loadStrings('en');

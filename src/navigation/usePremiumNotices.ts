@@ -4,15 +4,16 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '@/hooks/useRuntime';
 import { useShowMessage } from '@/hooks/useSnackbar';
-import { useLostListSheet } from '@/screens/SharedList/useLostListSheet';
+import { useRemovedListSheet } from '@/screens/SharedList/useRemovedListSheet';
 
-function useLostListNotice(): void {
-  const { lostList, forgetList } = useStore(useRuntime().lostListStore);
-  const openLostListSheet = useEffectEvent(useLostListSheet());
+function useRemovedListNotice(): void {
+  const { removedList, acknowledgeRemoval } = useStore(useRuntime().removedListStore);
+  const openRemovedListSheet = useEffectEvent(useRemovedListSheet());
 
   useEffect(() => {
-    if (lostList) void openLostListSheet(lostList.title).then(() => forgetList(lostList.id));
-  }, [lostList, forgetList]);
+    if (removedList)
+      void openRemovedListSheet(removedList.title).then(() => acknowledgeRemoval(removedList.id));
+  }, [removedList, acknowledgeRemoval]);
 }
 
 /** Reports Premium that starts outside a purchase or restore: after an approval, a retry, or on another device. */
@@ -32,6 +33,6 @@ function useLatePremiumNotice(): void {
 }
 
 export function usePremiumNotices(): void {
-  useLostListNotice();
+  useRemovedListNotice();
   useLatePremiumNotice();
 }

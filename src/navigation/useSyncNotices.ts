@@ -29,6 +29,6 @@ export function useSyncNotices(): void {
   );
 
   useEffect(() => {
-    if (isOffline) services.screenReader.announce(t('sync.offline'));
+    if (isOffline) services.screenReader.announceMessage(t('sync.offline'));
   }, [isOffline, services]);
 }

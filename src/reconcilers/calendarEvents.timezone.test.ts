@@ -95,7 +95,7 @@ test('keeps one event, with the new link, after a sign-in merge and a restart', 
   const device = await startLinkedDevice();
 
   await device.syncStorage.mergeIntoAccount('user');
-  const url = getTaskUrl(device.taskStore.getState().mergedIds.get('Paint'));
+  const url = getTaskUrl(device.taskStore.getState().newIdsByOldId.get('Paint'));
   await waitForReconcile();
   await device.restart();
 

@@ -5,12 +5,12 @@ import { buildDueTask, getMinutesFromNow, startDevice, waitForReconcile } from '
 
 const TREE = { Home: { Kitchen: { Paint: buildDueTask(60, { reminderOffsetMin: 5 }) } } };
 
-const getFireTimes = (device) => device.notifications.getScheduled().map(({ fireAt }) => fireAt);
+const getFireTimes = (device) => device.notifications.getScheduledReminders().map(({ fireAt }) => fireAt);
 
 test('schedules a reminder at the deadline minus the offset, and names the parent', async () => {
   const { notifications } = await startDevice(TREE);
 
-  expect(notifications.getScheduled()).toEqual([
+  expect(notifications.getScheduledReminders()).toEqual([
     { taskId: 'Paint', title: 'Paint', body: 'Kitchen · Due: Today 13:00', fireAt: getMinutesFromNow(55) },
   ]);
 });
@@ -37,7 +37,7 @@ test('updates the text after the parent is renamed', async () => {
 
   await device.applyEdit(updateTask, { taskId: 'Kitchen', title: 'Hall' });
 
-  expect(device.notifications.getScheduled()[0].body).toBe('Hall · Due: Today 13:00');
+  expect(device.notifications.getScheduledReminders()[0].body).toBe('Hall · Due: Today 13:00');
 });
 
 test('does not reschedule after an unrelated edit', async () => {
@@ -101,7 +101,7 @@ test('keeps one reminder, under the new task id, after a sign-in merge', async (
   await waitForReconcile();
 
   expect(await device.notifications.getScheduledTaskIds()).toEqual([
-    device.taskStore.getState().mergedIds.get('Paint'),
+    device.taskStore.getState().newIdsByOldId.get('Paint'),
   ]);
 });
 

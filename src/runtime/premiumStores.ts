@@ -2,10 +2,10 @@ import { createEntitlementApi } from '@/api/entitlement';
 import { createSharingApi } from '@/api/sharing';
 import type { StoreTransaction } from '@/services/billing';
 import { type EntitlementStore, openEntitlementStore } from '@/store/entitlementStore';
-import { type LostListStore, openLostListStore } from '@/store/lostListStore';
 import { createPurchaseStore, type PurchaseStore } from '@/store/purchaseStore';
 import { startReceiptRetries } from '@/store/receiptRetries';
 import { openReceiptStore, type ReceiptStore } from '@/store/receiptStore';
+import { type RemovedListStore, openRemovedListStore } from '@/store/removedListStore';
 import { createSharingStore, type SharingStore } from '@/store/sharingStore';
 
 import type { AccountStores } from './accountStores';
@@ -15,7 +15,7 @@ export interface PremiumStores {
   entitlementStore: EntitlementStore;
   receiptStore: ReceiptStore;
   purchaseStore: PurchaseStore;
-  lostListStore: LostListStore;
+  removedListStore: RemovedListStore;
   sharingStore: SharingStore;
 }
 
@@ -26,7 +26,7 @@ export async function openPremiumStores(stores: CoreStores & AccountStores): Pro
   const { billing, keyValueStorage } = stores.services;
   const entitlementStore = await openEntitlementStore(createEntitlementApi(api), keyValueStorage);
   const receiptStore = await openReceiptStore({ billing, entitlementStore, keyValueStorage });
-  const lostListStore = await openLostListStore(taskStore, keyValueStorage);
+  const removedListStore = await openRemovedListStore(taskStore, keyValueStorage);
 
   function updateAccountId(): void {
     entitlementStore.getState().setAccountId(accountStore.getState().user?.id ?? null);
@@ -41,12 +41,12 @@ export async function openPremiumStores(stores: CoreStores & AccountStores): Pro
   return {
     entitlementStore,
     receiptStore,
-    lostListStore,
+    removedListStore,
     purchaseStore: createPurchaseStore({ billing, entitlementStore, receiptStore }),
     sharingStore: createSharingStore({
       api: createSharingApi(api),
       entitlementStore,
-      lostListStore,
+      removedListStore,
       syncStore,
     }),
   };

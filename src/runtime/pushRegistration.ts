@@ -20,23 +20,23 @@ export function startPushRegistration({
 }: PushRegistrationDependencies): () => void {
   let registeredUser: User | null = null;
 
-  async function registerToken(): Promise<void> {
+  async function registerDevice(): Promise<void> {
     const { user } = accountStore.getState();
     const isAllowed = notificationPermissionStore.getState().permission === 'granted';
     if (!pushGateway || !user || !isAllowed || user === registeredUser) return;
     registeredUser = user;
     try {
-      await pushGateway.register(await notifications.getPushToken());
+      await pushGateway.registerToken(await notifications.getPushToken());
     } catch {
       // The app works without remote push, and the next start registers again.
       registeredUser = null;
     }
   }
 
-  void registerToken();
+  void registerDevice();
   const unsubscribeFunctions = [
-    accountStore.subscribe(registerToken),
-    notificationPermissionStore.subscribe(registerToken),
+    accountStore.subscribe(registerDevice),
+    notificationPermissionStore.subscribe(registerDevice),
   ];
   return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
 }

@@ -8,7 +8,7 @@ const ACCOUNT_ID = '0b9f6c1e-52aa-4d0c-9f3b-7a1de2c4b8f0';
 const NATIVE_TRANSACTION = { id: '2000001', jws: 'signed', appAccountToken: ACCOUNT_ID.toUpperCase() };
 const TRANSACTION = { id: '2000001', receipt: 'signed', accountId: ACCOUNT_ID };
 
-function createBillingWith(nativeModule) {
+function createMockedBilling(nativeModule) {
   getStoreBillingModule.mockReturnValue(nativeModule);
   return createBilling();
 }
@@ -18,17 +18,17 @@ const getLatestTransaction = async (productId) => (productId === YEARLY_ID ? NAT
 const rejectWithCode = (code) => () => Promise.reject(Object.assign(new Error(code), { code }));
 
 test('reports that the store is unavailable where the module is absent', async () => {
-  const billing = createBillingWith(null);
+  const billing = createMockedBilling(null);
 
   expect(await billing.getPlans()).toEqual([]);
-  expect(await billing.purchase(YEARLY_ID, ACCOUNT_ID)).toEqual({ status: 'unavailable' });
-  expect(await billing.restore()).toEqual({ status: 'unavailable' });
+  expect(await billing.purchasePlan(YEARLY_ID, ACCOUNT_ID)).toEqual({ status: 'unavailable' });
+  expect(await billing.restoreTransactions()).toEqual({ status: 'unavailable' });
 });
 
 test('lists the yearly plan first', async () => {
   const monthly = { id: 'stepwell.premium.monthly', price: 3, currencyCode: 'EUR', displayPrice: '3 €' };
   const yearly = { id: YEARLY_ID, price: 20, currencyCode: 'EUR', displayPrice: '20 €' };
-  const billing = createBillingWith({ getProducts: async () => [monthly, yearly] });
+  const billing = createMockedBilling({ getProducts: async () => [monthly, yearly] });
 
   expect(await billing.getPlans()).toEqual([
     { ...yearly, period: 'yearly' },
@@ -37,13 +37,13 @@ test('lists the yearly plan first', async () => {
 });
 
 test('has no plans when the product request fails', async () => {
-  expect(await createBillingWith({ getProducts: rejectWithCode('ERR_STORE') }).getPlans()).toEqual([]);
+  expect(await createMockedBilling({ getProducts: rejectWithCode('ERR_STORE') }).getPlans()).toEqual([]);
 });
 
 test('purchases with the account id as the account token', async () => {
   const purchaseProduct = jest.fn(async () => ({ status: 'success', transaction: NATIVE_TRANSACTION }));
 
-  const result = await createBillingWith({ purchaseProduct }).purchase(YEARLY_ID, ACCOUNT_ID);
+  const result = await createMockedBilling({ purchaseProduct }).purchasePlan(YEARLY_ID, ACCOUNT_ID);
 
   expect(purchaseProduct).toHaveBeenCalledWith(YEARLY_ID, ACCOUNT_ID);
   expect(result).toEqual({ status: 'purchased', transaction: TRANSACTION });
@@ -51,23 +51,23 @@ test('purchases with the account id as the account token', async () => {
 
 test.each([
   ['ERR_USER_CANCELLED', 'cancelled'],
-  ['ERR_PURCHASE', 'declined'],
+  ['ERR_PURCHASE_NOT_ALLOWED', 'declined'],
   ['ERR_STORE', 'failed'],
 ])('reports the purchase error %s as %s', async (code, status) => {
-  const billing = createBillingWith({ purchaseProduct: rejectWithCode(code) });
+  const billing = createMockedBilling({ purchaseProduct: rejectWithCode(code) });
 
-  expect(await billing.purchase(YEARLY_ID, ACCOUNT_ID)).toEqual({ status });
+  expect(await billing.purchasePlan(YEARLY_ID, ACCOUNT_ID)).toEqual({ status });
 });
 
 test('restores the latest transaction of each purchased plan', async () => {
-  const billing = createBillingWith({ syncTransactions: async () => {}, getLatestTransaction });
+  const billing = createMockedBilling({ syncTransactions: async () => {}, getLatestTransaction });
 
-  expect(await billing.restore()).toEqual({ status: 'restored', transactions: [TRANSACTION] });
+  expect(await billing.restoreTransactions()).toEqual({ status: 'restored', transactions: [TRANSACTION] });
 });
 
 test('reads the latest transactions without the sync that asks the user to sign in', async () => {
   const syncTransactions = jest.fn();
-  const billing = createBillingWith({ syncTransactions, getLatestTransaction });
+  const billing = createMockedBilling({ syncTransactions, getLatestTransaction });
 
   expect(await billing.getLatestTransactions()).toEqual([TRANSACTION]);
   expect(syncTransactions).not.toHaveBeenCalled();
@@ -77,7 +77,7 @@ test('delivers unfinished and later transactions to a subscriber', async () => {
   const addListener = jest.fn();
   const unfinishedTransactions = Promise.resolve([NATIVE_TRANSACTION]);
   const listener = jest.fn();
-  createBillingWith({ addListener, getUnfinishedTransactions: () => unfinishedTransactions }).subscribe(
+  createMockedBilling({ addListener, getUnfinishedTransactions: () => unfinishedTransactions }).subscribe(
     listener,
   );
 

@@ -13,7 +13,10 @@ export interface StoreTransaction {
   accountId: string | null;
 }
 
-/** `unavailable`: this device has no store. `failed`: the store did not complete the request. */
+/**
+ * `declined`: the store does not allow this user to pay. `unavailable`: this device has no store. `failed`: the
+ * store did not complete the request.
+ */
 type StoreFailure = { status: 'cancelled' | 'declined' | 'unavailable' | 'failed' };
 
 export type StorePurchaseResult =
@@ -26,11 +29,11 @@ export interface Billing {
   /** Resolves with no plans if the store is unavailable. */
   getPlans(): Promise<Plan[]>;
   /** The store records `accountId` in the transaction and in its renewals. */
-  purchase(planId: string, accountId: string): Promise<StorePurchaseResult>;
+  purchasePlan(planId: string, accountId: string): Promise<StorePurchaseResult>;
   /** Resolves with the device's latest transaction for each plan, expired and refunded ones included. */
   getLatestTransactions(): Promise<StoreTransaction[]>;
   /** Updates the latest transactions from the store, which can ask the user to sign in. */
-  restore(): Promise<StoreRestoreResult>;
+  restoreTransactions(): Promise<StoreRestoreResult>;
   /** Until this succeeds, the store delivers the transaction to every new subscriber. */
   finishTransaction(transactionId: string): Promise<void>;
   /** Calls `listener` with each unfinished transaction, and with later ones. Returns the unsubscribe function. */
@@ -39,9 +42,9 @@ export interface Billing {
 
 const UNAVAILABLE_BILLING: Billing = {
   getPlans: () => Promise.resolve([]),
-  purchase: () => Promise.resolve({ status: 'unavailable' }),
+  purchasePlan: () => Promise.resolve({ status: 'unavailable' }),
   getLatestTransactions: () => Promise.resolve([]),
-  restore: () => Promise.resolve({ status: 'unavailable' }),
+  restoreTransactions: () => Promise.resolve({ status: 'unavailable' }),
   finishTransaction: () => Promise.resolve(),
   subscribe: () => () => undefined,
 };
@@ -53,7 +56,7 @@ function parseTransaction({ id, jws, appAccountToken }: NativeTransaction): Stor
 function parseStoreError(error: unknown): StoreFailure {
   const { code } = error as { code?: string };
   if (code === 'ERR_USER_CANCELLED') return { status: 'cancelled' };
-  return { status: code === 'ERR_PURCHASE' ? 'declined' : 'failed' };
+  return { status: code === 'ERR_PURCHASE_NOT_ALLOWED' ? 'declined' : 'failed' };
 }
 
 function createStoreKitBilling(storeKit: StoreBillingModule): Billing {
@@ -73,7 +76,7 @@ function createStoreKitBilling(storeKit: StoreBillingModule): Billing {
       });
     },
 
-    async purchase(planId, accountId) {
+    async purchasePlan(planId, accountId) {
       try {
         const result = await storeKit.purchaseProduct(planId, accountId);
         if (result.status === 'pending') return result;
@@ -85,7 +88,7 @@ function createStoreKitBilling(storeKit: StoreBillingModule): Billing {
 
     getLatestTransactions: () => readLatestTransactions().catch(() => []),
 
-    async restore() {
+    async restoreTransactions() {
       try {
         await storeKit.syncTransactions();
         return { status: 'restored', transactions: await readLatestTransactions() };

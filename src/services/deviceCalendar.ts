@@ -23,7 +23,7 @@ import { createPermissionSource, type PermissionSource } from './permission';
 const CALENDAR_NAME = 'Stepwell';
 const CALENDAR_COLOR = '#0A7569';
 const EVENT_DURATION_MIN = 30;
-// How far the user can move an event in a calendar app before it counts as lost.
+// The search by date does not find an event that the user has moved further than this from its deadline.
 const SEARCH_RADIUS_DAYS = 180;
 
 export interface CalendarEvent extends Deadline {

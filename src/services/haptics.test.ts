@@ -14,7 +14,7 @@ test.each([
   ['success', notificationAsync],
   ['warning', notificationAsync],
 ])('plays the system effect %s', (effect, nativeFunction) => {
-  createHaptics().play(effect);
+  createHaptics().playEffect(effect);
 
   expect(nativeFunction).toHaveBeenLastCalledWith(effect);
 });

@@ -10,12 +10,12 @@ const EFFECTS = {
 export type HapticEffect = keyof typeof EFFECTS;
 
 export interface Haptics {
-  play(effect: HapticEffect): void;
+  playEffect(effect: HapticEffect): void;
 }
 
 export function createHaptics(): Haptics {
   return {
-    play(effect) {
+    playEffect(effect) {
       // A device without a vibration motor rejects the call, and the action must still succeed.
       EFFECTS[effect]().catch(() => undefined);
     },

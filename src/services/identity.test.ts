@@ -20,7 +20,7 @@ const identity = createIdentity({
 });
 
 /** Signs in against a browser that returns `fragment` together with the request's `state`. */
-async function authenticate(provider, fragment = { id_token: 'id-token' }) {
+async function runSignIn(provider, fragment = { id_token: 'id-token' }) {
   let authorizationUrl;
   openAuthSessionAsync.mockImplementation(async (url, returnUrl) => {
     authorizationUrl = new URL(url);
@@ -30,7 +30,7 @@ async function authenticate(provider, fragment = { id_token: 'id-token' }) {
     });
     return { type: 'success', url: `${returnUrl}#${parameters}` };
   });
-  const result = await identity.authenticate(provider);
+  const result = await identity.authenticateUser(provider);
   return { result, host: authorizationUrl.host, query: Object.fromEntries(authorizationUrl.searchParams) };
 }
 
@@ -48,7 +48,7 @@ test.each([
 ])(
   '%s posts its response to the server, which returns to the app',
   async (provider, expectedHost, expectedQuery) => {
-    const { host, query } = await authenticate(provider);
+    const { host, query } = await runSignIn(provider);
 
     expect(host).toBe(expectedHost);
     expect(query).toMatchObject({
@@ -61,14 +61,14 @@ test.each([
 );
 
 test('percent-encodes the space between scopes', async () => {
-  await authenticate('apple');
+  await runSignIn('apple');
 
   const [authorizationUrl] = openAuthSessionAsync.mock.lastCall;
   expect(authorizationUrl).toContain('scope=name%20email');
 });
 
 test('the provider gets the SHA-256 of the nonce that the server gets', async () => {
-  const { result, query } = await authenticate('google');
+  const { result, query } = await runSignIn('google');
 
   expect(query.nonce).toBe(createHash('sha256').update(result.proof.nonce).digest('hex'));
 });
@@ -76,7 +76,7 @@ test('the provider gets the SHA-256 of the nonce that the server gets', async ()
 test('returns the authorization code and the name that Apple sends', async () => {
   const user = JSON.stringify({ name: { firstName: 'Zoë', lastName: 'O’Neil & Co' } });
 
-  const { result } = await authenticate('apple', { id_token: 'id-token', code: 'code', user });
+  const { result } = await runSignIn('apple', { id_token: 'id-token', code: 'code', user });
 
   expect(result.proof).toMatchObject({
     idToken: 'id-token',
@@ -92,7 +92,7 @@ test.each([
   [{ error: 'access_denied' }, 'cancelled'],
   [{ error: 'user_cancelled_authorize' }, 'cancelled'],
 ])('the response %j is %s', async (fragment, type) => {
-  const { result } = await authenticate('google', fragment);
+  const { result } = await runSignIn('google', fragment);
 
   expect(result).toEqual({ type });
 });
@@ -100,5 +100,5 @@ test.each([
 test.each(['cancel', 'dismiss'])('the browser result "%s" cancels', async (type) => {
   openAuthSessionAsync.mockResolvedValue({ type });
 
-  expect(await identity.authenticate('apple')).toEqual({ type: 'cancelled' });
+  expect(await identity.authenticateUser('apple')).toEqual({ type: 'cancelled' });
 });

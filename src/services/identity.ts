@@ -12,7 +12,7 @@ type IdentityResult = { type: 'success'; proof: IdentityProof } | { type: 'cance
 
 export interface Identity {
   /** Shows the provider's sign-in page, for as long as the user needs. */
-  authenticate(provider: AuthProvider): Promise<IdentityResult>;
+  authenticateUser(provider: AuthProvider): Promise<IdentityResult>;
 }
 
 /** Must equal the server's APP_REDIRECT_URL. */
@@ -55,7 +55,7 @@ function parseAppleName(userJson = '{}'): string | undefined {
 
 export function createIdentity(config: AppConfig): Identity {
   return {
-    async authenticate(provider) {
+    async authenticateUser(provider) {
       // The provider gets only the hash, so an intercepted ID token is useless without the nonce.
       const nonce = randomUUID();
       const nonceHash = await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce);

@@ -8,7 +8,7 @@ jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(),
 }));
 
-function subscribeTo(links) {
+function subscribeListener(links) {
   const listener = jest.fn();
   links.subscribe(listener);
   return listener;
@@ -20,7 +20,7 @@ beforeEach(() => {
 });
 
 test('delivers the launch URL and each later one', () => {
-  const listener = subscribeTo(createLinks());
+  const listener = subscribeListener(createLinks());
 
   const [, emitEvent] = addEventListener.mock.lastCall;
   emitEvent({ url: 'stepwell://task/2' });
@@ -29,16 +29,16 @@ test('delivers the launch URL and each later one', () => {
 });
 
 test('does not deliver the launch URL again after a reload', () => {
-  subscribeTo(createLinks());
+  subscribeListener(createLinks());
 
-  expect(subscribeTo(createLinks())).not.toHaveBeenCalled();
+  expect(subscribeListener(createLinks())).not.toHaveBeenCalled();
 });
 
 test('delivers the URL that mounts the UI a second time in one process', () => {
   const links = createLinks();
-  subscribeTo(links);
+  subscribeListener(links);
 
   getLinkingURL.mockReturnValue('stepwell://task/2');
 
-  expect(subscribeTo(links)).toHaveBeenCalledWith('stepwell://task/2');
+  expect(subscribeListener(links)).toHaveBeenCalledWith('stepwell://task/2');
 });

@@ -1,25 +1,27 @@
 import { createPermissionSource } from './permission';
 
 const GRANTED = { granted: true, canAskAgain: true };
-const ASKABLE = { granted: false, canAskAgain: true };
-const BLOCKED = { granted: false, canAskAgain: false };
+const UNDETERMINED = { granted: false, canAskAgain: true };
+const DENIED = { granted: false, canAskAgain: false };
 
 test.each([
   ['granted', GRANTED],
-  ['denied', BLOCKED],
+  ['denied', DENIED],
 ])('returns "%s" without a prompt', async (expectedState, response) => {
-  const request = jest.fn();
+  const requestNativePermission = jest.fn();
 
-  expect(await createPermissionSource(async () => response, request).requestPermission()).toBe(expectedState);
-  expect(request).not.toHaveBeenCalled();
+  expect(
+    await createPermissionSource(async () => response, requestNativePermission).requestPermission(),
+  ).toBe(expectedState);
+  expect(requestNativePermission).not.toHaveBeenCalled();
 });
 
 test.each([
   ['granted', GRANTED],
-  ['denied', ASKABLE],
+  ['denied', UNDETERMINED],
 ])('returns "%s" from the prompt', async (expectedState, response) => {
   const source = createPermissionSource(
-    async () => ASKABLE,
+    async () => UNDETERMINED,
     async () => response,
   );
 

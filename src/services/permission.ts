@@ -9,7 +9,7 @@ export interface PermissionSource {
   requestPermission(): Promise<PermissionState>;
 }
 
-type ReadPermission = () => Promise<PermissionResponse>;
+type NativePermissionCall = () => Promise<PermissionResponse>;
 
 function getPermissionState({ granted, canAskAgain }: PermissionResponse): PermissionState {
   if (granted) return 'granted';
@@ -17,14 +17,17 @@ function getPermissionState({ granted, canAskAgain }: PermissionResponse): Permi
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
-export function createPermissionSource(get: ReadPermission, request: ReadPermission): PermissionSource {
-  const getPermission = async (): Promise<PermissionState> => getPermissionState(await get());
+export function createPermissionSource(
+  getNativePermission: NativePermissionCall,
+  requestNativePermission: NativePermissionCall,
+): PermissionSource {
+  const getPermission = async (): Promise<PermissionState> => getPermissionState(await getNativePermission());
   return {
     getPermission,
     async requestPermission() {
       const state = await getPermission();
       if (state !== 'undetermined') return state;
-      return (await request()).granted ? 'granted' : 'denied';
+      return (await requestNativePermission()).granted ? 'granted' : 'denied';
     },
   };
 }

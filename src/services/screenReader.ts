@@ -2,7 +2,7 @@ import { AccessibilityInfo, type HostInstance } from 'react-native';
 
 export interface ScreenReader {
   isEnabled(): boolean;
-  announce(message: string): void;
+  announceMessage(message: string): void;
   moveFocus(target: HostInstance): void;
 }
 
@@ -16,7 +16,8 @@ export function createScreenReader(): ScreenReader {
 
   return {
     isEnabled: () => isEnabled,
-    announce: (message) => AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
+    announceMessage: (message) =>
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
     moveFocus: (target) => AccessibilityInfo.sendAccessibilityEvent(target, 'focus'),
   };
 }

@@ -14,7 +14,7 @@ const SHARED_LIST_PAGE = buildPullPage({
 let storage;
 let stores;
 
-const getNewId = (oldId) => stores.taskStore.getState().mergedIds.get(oldId);
+const getNewId = (oldId) => stores.taskStore.getState().newIdsByOldId.get(oldId);
 
 function getVisibleTitles() {
   const { tree } = stores.taskStore.getState();

@@ -1,4 +1,5 @@
-import { deleteAccountRows, remapCalendarEventRows, writeRows } from '@/db/rowRepository';
+import { remapCalendarEventRows } from '@/db/calendarEventRepository';
+import { deleteAccountRows, writeRows } from '@/db/rowRepository';
 import { writeAccountId } from '@/db/syncStateRepository';
 import { buildUploadChanges, reassignIds } from '@/domain/accountMerge';
 import { splitIntoChunks } from '@/domain/arrays';
@@ -26,13 +27,13 @@ export interface AccountDataDependencies extends StoreDependencies {
 
 function replaceTaskState(
   { taskStore, changeQueue }: AccountDataDependencies,
-  state: Pick<TaskState, 'tree' | 'mergedIds' | 'accountId'>,
+  state: Pick<TaskState, 'tree' | 'newIdsByOldId' | 'accountId'>,
 ): void {
   taskStore.setState(({ revision }) => ({
     ...state,
     revision: revision + 1,
     memberships: new Map(),
-    unsentCount: changeQueue.getCount(),
+    unsentCount: changeQueue.getChangeCount(),
   }));
 }
 
@@ -60,7 +61,7 @@ export function startAccountMerge(
   const { settings, settingsUpdatedAt: updatedAt, storeSettings } = settingsStore.getState();
   const { rows, newIdsByOldId } = reassignIds(taskStore.getState().tree, createId);
   const listOrder = settings.listOrder.flatMap((id) => newIdsByOldId.get(id) ?? []);
-  const obsoleteQueueKeys = changeQueue.clear();
+  const obsoleteQueueKeys = changeQueue.clearChanges();
 
   // Step 1: give all rows new ids. Meanwhile the list order names both ids, so it is valid before and after.
   storeSettings({ listOrder: [...listOrder, ...settings.listOrder], updatedAt });
@@ -78,14 +79,14 @@ export function startAccountMerge(
   const changes = [...buildUploadChanges(rows), ...buildSettingsUpload(accountId, settingsStore.getState())];
   splitIntoChunks(changes, CHANGES_PER_WRITE).forEach((chunk, index, chunks) => {
     writer.enqueue({
-      pairs: changeQueue.append(chunk, getNow()),
+      pairs: changeQueue.appendChanges(chunk, getNow()),
       onStored: () => onProgress?.((index + 1) / chunks.length),
     });
   });
 
   // Step 3: store the account id.
   writer.enqueue({ transaction: (database) => writeAccountId(database, accountId) });
-  replaceTaskState(dependencies, { tree: createTaskTree(rows), mergedIds: newIdsByOldId, accountId });
+  replaceTaskState(dependencies, { tree: createTaskTree(rows), newIdsByOldId, accountId });
 }
 
 /** Keeps preferences such as theme and language on the device, but they no longer win over an account's. */
@@ -94,7 +95,7 @@ export function startAccountClear(dependencies: AccountDataDependencies): void {
   const { storeSettings, updateDeviceSettings } = settingsStore.getState();
   updateDeviceSettings({ recentSearches: [] });
   writer.enqueue({ transaction: deleteAccountRows });
-  writer.enqueue({ removedKeys: changeQueue.clear() });
+  writer.enqueue({ removedKeys: changeQueue.clearChanges() });
   storeSettings({ listOrder: [], updatedAt: OLDEST_TIMESTAMP });
-  replaceTaskState(dependencies, { tree: createTaskTree(), mergedIds: new Map(), accountId: null });
+  replaceTaskState(dependencies, { tree: createTaskTree(), newIdsByOldId: new Map(), accountId: null });
 }

@@ -55,8 +55,8 @@ describe('signIn', () => {
 
   test('has no timeout on the provider page', async () => {
     const { accountStore, services } = await createLocalDevice();
-    const result = await services.identity.authenticate('google');
-    services.identity.authenticate = () => new Promise((resolve) => setTimeout(resolve, 120_000, result));
+    const result = await services.identity.authenticateUser('google');
+    services.identity.authenticateUser = () => new Promise((resolve) => setTimeout(resolve, 120_000, result));
 
     const outcome = accountStore.getState().signIn('google');
     await jest.advanceTimersByTimeAsync(120_000);

@@ -81,7 +81,7 @@ export function createAccountStore(dependencies: AccountStoreDependencies): Acco
       if (signInProgress && !isSingleStep) set({ signInProgress: { ...signInProgress, mergedFraction } });
     }
 
-    async function openAccount(
+    async function completeSignIn(
       credentials: Credentials,
       { chooseListAction }: SignInOptions,
     ): Promise<SignInOutcome> {
@@ -111,10 +111,10 @@ export function createAccountStore(dependencies: AccountStoreDependencies): Acco
         if (get().signInProgress) return 'cancelled';
         set({ signInProgress: { provider, mergedFraction: null } });
         try {
-          const result = await services.identity.authenticate(provider);
+          const result = await services.identity.authenticateUser(provider);
           if (result.type !== 'success') return result.type;
           const request = { ...result.proof, locale: options.locale };
-          return await openAccount(await exchangeIdToken(publicClient, provider, request), options);
+          return await completeSignIn(await exchangeIdToken(publicClient, provider, request), options);
         } catch (error) {
           return FAILURES_BY_ERROR_CODE[getErrorCode(error)] ?? 'unavailable';
         } finally {
@@ -123,9 +123,9 @@ export function createAccountStore(dependencies: AccountStoreDependencies): Acco
       },
 
       async signOut() {
-        const { session, closeAccount } = sessionStore.getState();
+        const { session, endSessionAndClearData } = sessionStore.getState();
         void session?.revoke();
-        await closeAccount();
+        await endSessionAndClearData();
       },
 
       async deleteAccount() {

@@ -24,7 +24,7 @@ export async function openCalendarLinkStore({
   taskStore,
 }: DataStores): Promise<CalendarLinkStore> {
   const storedLinks = await calendarEventTable.readAll(database);
-  const getCurrentId = (taskId: string): string => taskStore.getState().mergedIds.get(taskId) ?? taskId;
+  const getCurrentId = (taskId: string): string => taskStore.getState().newIdsByOldId.get(taskId) ?? taskId;
 
   const store = createStore<CalendarLinkState>((set, get) => ({
     linksByTaskId: indexLinks(storedLinks),
@@ -45,8 +45,8 @@ export async function openCalendarLinkStore({
   }));
 
   // A sign-in merge gives the stored links their new task ids in its own transaction.
-  taskStore.subscribe(({ mergedIds }, previous) => {
-    if (mergedIds === previous.mergedIds) return;
+  taskStore.subscribe(({ newIdsByOldId }, previous) => {
+    if (newIdsByOldId === previous.newIdsByOldId) return;
     const links = [...store.getState().linksByTaskId.values()];
     store.setState({
       linksByTaskId: indexLinks(links.map((link) => ({ ...link, taskId: getCurrentId(link.taskId) }))),

@@ -17,7 +17,7 @@ function commitPullPage(
 
   const { tree, revision, memberships } = taskStore.getState();
   const unsentChanges = [...page.lists, ...page.tasks]
-    .flatMap((row) => changeQueue.getByEntityId(row.id))
+    .flatMap((row) => changeQueue.getEntityChanges(row.id))
     .filter((change) => change.entity !== 'settings');
   const removedIds = page.tombstones.map((tombstone) => tombstone.entityId);
   const update = { ...mergePulledRows(tree, page, unsentChanges), removedIds };
@@ -57,7 +57,7 @@ export function createSyncStorage(
   return {
     getAccountId,
     getCursor: () => cursor,
-    getUnsentCount: changeQueue.getCount,
+    getUnsentCount: changeQueue.getChangeCount,
 
     subscribeToQueuedChanges: (listener) =>
       taskStore.subscribe((state, previous) => {
@@ -72,7 +72,7 @@ export function createSyncStorage(
 
     async acknowledgePushBatch(batch) {
       writer.enqueue({ removedKeys: changeQueue.removeBatch(batch) });
-      taskStore.setState({ unsentCount: changeQueue.getCount() });
+      taskStore.setState({ unsentCount: changeQueue.getChangeCount() });
       await writer.flush();
     },
 

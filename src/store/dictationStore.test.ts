@@ -9,7 +9,7 @@ function createDictation() {
       return null;
     }),
   };
-  const screenReader = { isEnabled: () => true, announce: jest.fn() };
+  const screenReader = { isEnabled: () => true, announceMessage: jest.fn() };
   return { speech, screenReader, getState: createDictationStore({ speech, screenReader }).getState };
 }
 
@@ -27,7 +27,7 @@ test('announces only the final transcript', async () => {
 
   await getState().startListening(['en-US']);
 
-  expect(screenReader.announce.mock.calls).toEqual([['buy paint']]);
+  expect(screenReader.announceMessage.mock.calls).toEqual([['buy paint']]);
 });
 
 test('requests echo cancellation while the screen reader is on', async () => {

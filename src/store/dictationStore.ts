@@ -32,7 +32,7 @@ export function createDictationStore({
   return createStore<DictationState>((set, get) => {
     async function recognizeSpeech(locales: string[], signal: AbortSignal): Promise<SpeechError | null> {
       if ((await speech.requestPermission()) !== 'granted') return 'denied';
-      const earlierText = get().text.trim();
+      const previousText = get().text.trim();
 
       for (const [index, locale] of locales.entries()) {
         if (signal.aborted) return null;
@@ -41,7 +41,7 @@ export function createDictationStore({
           locale,
           cancelsEcho: screenReader.isEnabled(),
           signal,
-          onTranscript: (transcript) => set({ text: `${earlierText} ${transcript}`.trim() }),
+          onTranscript: (transcript) => set({ text: `${previousText} ${transcript}`.trim() }),
           onVolume: (volume) => set({ volume }),
         });
         if (error === null) return get().text === '' ? 'no_speech' : null;
@@ -66,7 +66,7 @@ export function createDictationStore({
         const error = await recognizeSpeech(locales, signal).catch(() => 'failed' as const);
         if (signal.aborted) return;
         set({ status: 'stopped', error });
-        if (error === null) screenReader.announce(get().text);
+        if (error === null) screenReader.announceMessage(get().text);
       },
 
       stopListening() {

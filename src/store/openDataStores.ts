@@ -45,8 +45,8 @@ export async function openDataStores({
   );
 
   try {
-    await taskStore.getState().load();
-    await settingsStore.getState().load();
+    await taskStore.getState().loadTasks();
+    await settingsStore.getState().loadSettings();
   } catch (error) {
     // A retry from this writer could overwrite what the next attempt stores.
     writer.close();

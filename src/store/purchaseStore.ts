@@ -13,7 +13,7 @@ interface PurchaseState {
   runningAction: Promise<BillingOutcome> | null;
   /** The result of the last action. It is kept here because the Paywall can close and reopen during one. */
   outcome: BillingOutcome | null;
-  /** While one action is running, both resolve with its outcome. Without an account they are `cancelled`. */
+  /** Like `restorePurchases`, resolves with the outcome of `runningAction` if set, and `cancelled` if signed out. */
   purchasePlan(planId: string): Promise<BillingOutcome>;
   restorePurchases(): Promise<BillingOutcome>;
   clearOutcome(): void;
@@ -54,7 +54,7 @@ export function createPurchaseStore({
   const { restoreReceipt, submitReceipt } = receiptStore.getState();
 
   /** Resolves with the first error, if any. */
-  async function restoreTransactions(
+  async function restoreReceipts(
     accountId: string,
     transactions: StoreTransaction[],
   ): Promise<RequestError | undefined> {
@@ -68,23 +68,20 @@ export function createPurchaseStore({
   async function findPurchaseBlocker(accountId: string): Promise<BillingOutcome | null> {
     if ((await refreshEntitlement()).error) return 'purchaseNotStarted';
     // A payment continues the store account's earlier subscription, which can belong to another account.
-    const error = await restoreTransactions(accountId, await billing.getLatestTransactions());
+    const error = await restoreReceipts(accountId, await billing.getLatestTransactions());
     if (entitlementStore.getState().entitlement?.premium) return 'alreadyPremium';
     if (error === 'receipt_in_use') return 'otherAccount';
     return error && isRetryable({ error }) ? 'purchaseNotStarted' : null;
   }
 
   async function runRestore(accountId: string): Promise<BillingOutcome> {
-    // The server comes first: it knows a purchase from the other platform, and StoreKit reports a
+    // The server is queried first: it has any purchase from the other platform, and StoreKit reports a
     // missing connection as a cancellation.
     const current = await refreshEntitlement();
     if (current.error) return OUTCOME_BY_REQUEST_ERROR[current.error];
 
-    const restore = await billing.restore();
-    const error = await restoreTransactions(
-      accountId,
-      restore.status === 'restored' ? restore.transactions : [],
-    );
+    const restore = await billing.restoreTransactions();
+    const error = await restoreReceipts(accountId, restore.status === 'restored' ? restore.transactions : []);
 
     const { entitlement } = entitlementStore.getState();
     if (entitlement?.premium) return 'restored';
@@ -117,7 +114,7 @@ export function createPurchaseStore({
       const blocker = await findPurchaseBlocker(accountId);
       if (blocker) return blocker;
 
-      const purchase = await billing.purchase(planId, accountId);
+      const purchase = await billing.purchasePlan(planId, accountId);
       if (purchase.status !== 'purchased') return OUTCOME_BY_PURCHASE_STATUS[purchase.status];
 
       set({ phase: 'verifying' });

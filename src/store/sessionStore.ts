@@ -17,8 +17,8 @@ interface SessionState {
   startSession(credentials: Credentials): void;
   /** Keeps the account's data on the device. */
   expireSession(): void;
-  /** Ends the session and removes the account's data. After a kill or a failed write, the next start removes it. */
-  closeAccount(): Promise<void>;
+  /** After a process kill or a failed write, the next app start removes the account's data. */
+  endSessionAndClearData(): Promise<void>;
 }
 
 export type SessionStore = StoreApi<SessionState>;
@@ -47,8 +47,8 @@ export async function openSessionStore({
       storeCredentials: (credentials) => secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials)),
 
       startSession(credentials) {
-        const { storeCredentials, expireSession: onRefreshRefused } = get();
-        set({ session: createSession(credentials, { publicClient, storeCredentials, onRefreshRefused }) });
+        const { storeCredentials, expireSession: onRefreshRejected } = get();
+        set({ session: createSession(credentials, { publicClient, storeCredentials, onRefreshRejected }) });
       },
 
       expireSession() {
@@ -57,7 +57,7 @@ export async function openSessionStore({
         secureStorage.removeItem(CREDENTIALS_KEY).catch(() => undefined);
       },
 
-      async closeAccount() {
+      async endSessionAndClearData() {
         const writes = [
           secureStorage.setItem(CREDENTIALS_KEY, SIGN_OUT_MARKER),
           syncStorage.clearAccountData(),
@@ -69,12 +69,12 @@ export async function openSessionStore({
     };
   });
 
-  const { closeAccount, expireSession, startSession } = store.getState();
+  const { endSessionAndClearData, expireSession, startSession } = store.getState();
   const accountId = syncStorage.getAccountId();
   // An unreadable keychain must not lock the user out of the lists: signing in again replaces its item.
   const storedItem = await secureStorage.getItem(CREDENTIALS_KEY).catch(() => null);
   if (storedItem === SIGN_OUT_MARKER) {
-    if (accountId !== null) await closeAccount();
+    if (accountId !== null) await endSessionAndClearData();
   } else if (storedItem !== null) {
     const credentials = JSON.parse(storedItem) as Credentials;
     // Credentials without their data are left by an interrupted sign-in, or by a reinstall on iOS.

@@ -30,7 +30,7 @@ export interface SettingsState {
   settingsUpdatedAt: Timestamp;
   deviceSettings: DeviceSettings;
   /** Call it after the task store has loaded the account id and the queue. */
-  load: () => Promise<void>;
+  loadSettings: () => Promise<void>;
   updateSettings: (partial: Partial<Settings>) => void;
   updateDeviceSettings: (partial: Partial<DeviceSettings>) => void;
   /** Stores `payload` without queueing it, with the unsent settings changes applied on top. */
@@ -53,7 +53,7 @@ export function createSettingsStore(
 
   function applyUnsentChanges(base: SettingsPayload): SettingsPayload {
     const { accountId } = taskStore.getState();
-    return (accountId === null ? [] : changeQueue.getByEntityId(accountId))
+    return (accountId === null ? [] : changeQueue.getEntityChanges(accountId))
       .filter((change) => change.entity === 'settings')
       .reduce(
         (result, { payload }) => ({
@@ -70,7 +70,7 @@ export function createSettingsStore(
     settingsUpdatedAt: OLDEST_TIMESTAMP,
     deviceSettings: DEFAULT_DEVICE_SETTINGS,
 
-    async load() {
+    async loadSettings() {
       const stored = await readObject<SettingsPayload>(SETTINGS_KEY);
       const deviceSettings = {
         ...DEFAULT_DEVICE_SETTINGS,
@@ -88,8 +88,8 @@ export function createSettingsStore(
 
       const { accountId } = taskStore.getState();
       if (accountId !== null) {
-        writer.enqueue({ pairs: changeQueue.append([buildSettingsChange(accountId, payload)], now) });
-        taskStore.setState({ unsentCount: changeQueue.getCount() });
+        writer.enqueue({ pairs: changeQueue.appendChanges([buildSettingsChange(accountId, payload)], now) });
+        taskStore.setState({ unsentCount: changeQueue.getChangeCount() });
       }
       get().storeSettings(payload);
     },

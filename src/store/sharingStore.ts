@@ -4,7 +4,7 @@ import type { SharingApi, SharingResult } from '@/api/sharing';
 import type { Invite } from '@/domain/invites';
 
 import type { EntitlementStore } from './entitlementStore';
-import type { LostListStore } from './lostListStore';
+import type { RemovedListStore } from './removedListStore';
 import type { SyncStore } from './syncStore';
 
 /** Each action that succeeds resolves after a sync, so the lists and memberships show its effect. */
@@ -27,20 +27,20 @@ export type SharingStore = StoreApi<SharingState>;
 interface SharingDependencies {
   api: SharingApi;
   entitlementStore: EntitlementStore;
-  lostListStore: LostListStore;
+  removedListStore: RemovedListStore;
   syncStore: SyncStore;
 }
 
 export function createSharingStore({
   api,
   entitlementStore,
-  lostListStore,
+  removedListStore,
   syncStore,
 }: SharingDependencies): SharingStore {
   const { syncNow } = syncStore.getState();
 
-  /** A 402 also shows that a cached entitlement, or the lists that the Paywall names, may be stale. */
-  async function syncResult<Data>(result: SharingResult<Data>): Promise<SharingResult<Data>> {
+  /** Syncs after a success, and after a 402, which means that the entitlement or the shared lists may be stale. */
+  async function syncAfterRequest<Data>(result: SharingResult<Data>): Promise<SharingResult<Data>> {
     const isOverLimit = result.error === 'shared_list_limit';
     if (isOverLimit) await entitlementStore.getState().refreshEntitlement();
     if (isOverLimit || !result.error) await syncNow();
@@ -74,30 +74,30 @@ export function createSharingStore({
         await syncNow();
         const result = await api.createInvite(listId);
         if (!result.error) setInvite(listId, result.data);
-        return syncResult(result);
+        return syncAfterRequest(result);
       },
 
       async joinList(code) {
         await syncNow();
         const result = await api.joinList(code);
         set({ blockedInviteCode: result.error === 'shared_list_limit' ? code : null });
-        return syncResult(result);
+        return syncAfterRequest(result);
       },
 
       async removeMember(listId, userId) {
         const result = await api.deleteMember(listId, userId);
         // The server has revoked the code, which that member knows.
         if (!result.error) setInvite(listId, null);
-        return syncResult(result);
+        return syncAfterRequest(result);
       },
 
-      stopSharing: async (listId) => syncResult(await api.stopSharing(listId)),
+      stopSharing: async (listId) => syncAfterRequest(await api.stopSharing(listId)),
 
       leaveList: (listId, userId) =>
-        lostListStore.getState().suppressReport<SharingResult>(listId, async () => {
+        removedListStore.getState().suppressReport<SharingResult>(listId, async () => {
           // The server rejects edits that arrive after the membership has ended.
           if (!(await syncNow())) return { error: syncStore.getState().isOffline ? 'offline' : 'failed' };
-          return syncResult(await api.deleteMember(listId, userId));
+          return syncAfterRequest(await api.deleteMember(listId, userId));
         }),
     };
   });

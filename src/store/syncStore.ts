@@ -14,7 +14,7 @@ import type { SessionStore } from './sessionStore';
 const LAST_SYNCED_AT_KEY = 'lastSyncedAt';
 
 export interface SyncState {
-  /** The device has no connection, or the last sync got no answer or a 5xx. Also set for a local profile. */
+  /** The device has no connection, or the last sync got no response or a 5xx. Also set for a local profile. */
   isOffline: boolean;
   isSyncing: boolean;
   /** The last sync failed, for any reason, and will be retried. */
@@ -65,7 +65,7 @@ export async function openSyncStore(dependencies: SyncStoreDependencies): Promis
       }
     });
 
-    // No run crosses a sign-in or a sign-out.
+    // A run must not continue after a sign-in or a sign-out.
     sessionStore.subscribe(() => {
       scheduler.cancelSync();
       set({ isOffline: !isConnected, hasFailed: false, rejections: [] });
@@ -83,7 +83,7 @@ export async function openSyncStore(dependencies: SyncStoreDependencies): Promis
       isOffline: false,
       isSyncing: false,
       hasFailed: false,
-      lastSyncedAt: syncStorage.getCursor() && storedSyncTime,
+      lastSyncedAt: syncStorage.getCursor() === null ? null : storedSyncTime,
       rejections: [],
 
       syncNow: () => (sessionStore.getState().session ? scheduler.syncNow() : Promise.resolve(false)),

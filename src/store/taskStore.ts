@@ -30,14 +30,14 @@ export interface TaskState {
   /** Increases whenever `tree` changes. */
   revision: number;
   /** New ids by old id, if `tree` comes from a sign-in merge; otherwise empty. */
-  mergedIds: ReadonlyMap<string, string>;
+  newIdsByOldId: ReadonlyMap<string, string>;
   memberships: MembershipsByListId;
   /** The account that owns the data, also while it is signed out; null for a local profile. */
   accountId: string | null;
   unsentCount: number;
   /** True while edits exist only in memory because a write failed. */
   hasWriteFailure: boolean;
-  load: () => Promise<void>;
+  loadTasks: () => Promise<void>;
   commitEdit: (edit: Edit) => CommittedEdit;
   /** Applies `changes` in memory at once, then queues and stores them. */
   commitChanges: (changes: readonly Change[]) => void;
@@ -65,7 +65,7 @@ export function createTaskStore({
       const { tree, revision } = get();
       tree.applyRows(update);
       writer.enqueue({ pairs: queuePairs, transaction: () => writeRows(database, update) });
-      set({ revision: revision + 1, unsentCount: changeQueue.getCount() });
+      set({ revision: revision + 1, unsentCount: changeQueue.getChangeCount() });
     }
 
     function runEdit(edit: Edit): Change[] {
@@ -75,7 +75,7 @@ export function createTaskStore({
 
     /** The queue is the write-ahead log: it can hold changes whose rows were not written before a kill. */
     function replayQueue(): void {
-      const changes = changeQueue.getAll().filter((change) => change.entity !== 'settings');
+      const changes = changeQueue.getAllChanges().filter((change) => change.entity !== 'settings');
       const { tree } = get();
       if (changes.length > 0) commitRows(omitUnchangedRows(tree, applyChanges(tree, changes)));
     }
@@ -83,17 +83,17 @@ export function createTaskStore({
     return {
       tree: createTaskTree(),
       revision: 0,
-      mergedIds: new Map(),
+      newIdsByOldId: new Map(),
       memberships: new Map(),
       accountId: null,
       unsentCount: 0,
       hasWriteFailure: false,
 
-      async load() {
+      async loadTasks() {
         const accountId = await readAccountId(database);
-        await changeQueue.load();
+        await changeQueue.loadChanges();
         // Without an account, queued changes are left from an interrupted sign-in or sign-out.
-        if (accountId === null) writer.enqueue({ removedKeys: changeQueue.clear() });
+        if (accountId === null) writer.enqueue({ removedKeys: changeQueue.clearChanges() });
 
         const tree = createTaskTree(await readRows(database));
         const memberships = groupMemberships(await readMemberships(database));
@@ -101,7 +101,7 @@ export function createTaskStore({
           tree,
           memberships,
           accountId,
-          unsentCount: changeQueue.getCount(),
+          unsentCount: changeQueue.getChangeCount(),
           revision: get().revision + 1,
         });
         replayQueue();
@@ -128,7 +128,7 @@ export function createTaskStore({
         const { tree, accountId } = get();
         commitRows(
           applyChanges(tree, changes),
-          accountId === null ? [] : changeQueue.append(changes, getNow()),
+          accountId === null ? [] : changeQueue.appendChanges(changes, getNow()),
         );
       },
 

@@ -32,7 +32,7 @@ export const durations = { short: 150, medium: 250, long: 400 } as const;
 
 export const spring = { damping: 22, stiffness: 300, mass: 0.8 } as const;
 
-export const scales = { pressed: 0.96, lifted: 1.03, popped: 1.18 } as const;
+export const scales = { pressed: 0.96, dragged: 1.03, checked: 1.18 } as const;
 
 export const opacities = { disabled: 0.45, track: 0.2, partialFill: 0.45, backdrop: 0.5 } as const;
 

@@ -17,7 +17,7 @@ async function startDevices(tree) {
   await phone.signIn();
   await tablet.signIn();
   await syncDevices(phone, tablet);
-  return { phone, tablet, ids: Object.fromEntries(phone.stores.taskStore.getState().mergedIds) };
+  return { phone, tablet, ids: Object.fromEntries(phone.stores.taskStore.getState().newIdsByOldId) };
 }
 
 const getChildTitles = ({ tree }, nodeId) =>

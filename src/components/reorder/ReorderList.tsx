@@ -26,7 +26,7 @@ import { useScrollToRow } from './useScrollToRow';
 
 // The drag activates just after the row's long press, so an earlier movement scrolls or swipes.
 const DRAG_ACTIVATION_DELAY_MS = LONG_PRESS_DELAY_MS + 20;
-const LIFTED_CELL = { opacity: 1, transform: [{ scale: scales.lifted }] };
+const LIFTED_CELL = { opacity: 1, transform: [{ scale: scales.dragged }] };
 const FADED_CELL = { transform: [] };
 
 interface ReorderListProps extends Omit<ReorderableListProps<string>, 'data' | 'renderItem' | 'onReorder'> {
@@ -71,7 +71,7 @@ export function ReorderList({
     (id: string, index: number) => {
       const precedingIds = latest.current.ids.filter((otherId) => otherId !== id).slice(0, index);
       latest.current.onReorder(id, precedingIds.at(-1) ?? null);
-      screenReader.announce(
+      screenReader.announceMessage(
         t('reorder.moved', { position: precedingIds.length + 1, total: latest.current.ids.length }),
       );
     },
@@ -87,7 +87,7 @@ export function ReorderList({
     (id: string) => {
       draggedId.current = id;
       setIsDragging(true);
-      haptics.play('medium');
+      haptics.playEffect('medium');
     },
     [haptics],
   );

@@ -50,7 +50,7 @@ export function SwipeRow({ id, leadingAction, trailingAction, children }: SwipeR
   }
 
   function playThresholdHaptic(): void {
-    haptics.play('light');
+    haptics.playEffect('light');
   }
 
   function triggerAction(side: SwipeSide): void {

@@ -44,7 +44,7 @@ export function useDeleteNode(): (nodeId: string) => Promise<boolean> {
     const title = shortenTitle(getNodeTitle(node));
     const count = node.descendantCount;
     const countKey = isList ? 'undo.deletedWithTasks' : 'undo.deletedWithSubtasks';
-    services.haptics.play('warning');
+    services.haptics.playEffect('warning');
     showMessage(count > 0 ? t(countKey, { title, count }) : t('undo.deleted', { title }), undo);
     return true;
   };

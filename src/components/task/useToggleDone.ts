@@ -25,7 +25,7 @@ export function useToggleDone(): (taskId: string) => Promise<void> {
       setTaskDone(context, { taskId, done: true, includeDescendants }),
     );
     const count = changes.filter((change) => change.entityId !== taskId).length;
-    services.haptics.play('success');
+    services.haptics.playEffect('success');
     showMessage(
       count > 0 ? t('undo.completedWithSubtasks', { title, count }) : t('undo.completed', { title }),
       undo,

@@ -16,11 +16,11 @@ interface Insertion {
 
 interface SortKeyAllocation {
   sortKeys: string[];
-  /** New keys for the siblings. Empty unless there was no room between the two neighbors. */
+  /** New keys for the siblings. Empty unless no valid key exists between the two adjacent keys. */
   siblingChanges: Change[];
 }
 
-/** Returns `count` keys between `lower` and `upper`, or null if there is no room. */
+/** Returns `count` keys between `lower` and `upper`, or null if the bounds are invalid or a key is too long. */
 function generateKeys(lower: string | null, upper: string | null, count: number): string[] | null {
   try {
     const keys = generateNKeysBetween(lower, upper, count);

@@ -25,7 +25,7 @@ const DAY_FORMATS = [
 const TIME_FORMATS = ['H:mm', 'H:mm:ss', 'h:mm a', 'h:mma', 'h:mm:ss a'];
 
 /** Returns the date that `text` means, or undefined if it matches none of `formats` or is ambiguous. */
-function parseUnambiguous(text: string, formats: string[], referenceDate: Date): Date | undefined {
+function parseUnambiguousDate(text: string, formats: string[], referenceDate: Date): Date | undefined {
   // The default for `in` is an arrow function, which date-fns mistakes for a constructor on some Hermes versions.
   const dates = formats.map((format) => parse(text, format, referenceDate, { in: toDate })).filter(isValid);
   return new Set(dates.map(Number)).size === 1 ? dates[0] : undefined;
@@ -36,9 +36,9 @@ function parseDate(text: string): { date: Date | undefined; allDay: boolean } {
   if (isoMatch) return { date: parseISO(text), allDay: isoMatch[1] === undefined };
 
   const [dayText = '', timeText] = text.split(TRAILING_TIME);
-  const day = parseUnambiguous(dayText, DAY_FORMATS, new Date(0));
+  const day = parseUnambiguousDate(dayText, DAY_FORMATS, new Date(0));
   if (!day || !timeText) return { date: day, allDay: true };
-  return { date: parseUnambiguous(timeText, TIME_FORMATS, day), allDay: false };
+  return { date: parseUnambiguousDate(timeText, TIME_FORMATS, day), allDay: false };
 }
 
 /** Parses a date with a four-digit year and an optional time, which is local unless it has an offset. */

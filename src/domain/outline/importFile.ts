@@ -19,7 +19,7 @@ function canBecomeList({ isList = false, notes, deadline, done }: OutlineNode): 
 
 /**
  * Parses a file into an outline whose roots are lists: the file's own lists, or else one list that is named
- * after the file. `defaultTitle` replaces a file name that is no valid title.
+ * after the file. `defaultTitle` replaces a file name that is not a valid title.
  */
 export function parseListsFile(bytes: Uint8Array, fileName: string, defaultTitle: string): Outline {
   const { nodes, warnings } = parseOutline(decodeText(bytes), fileName);

@@ -13,14 +13,14 @@ const FRONT_MATTER_FIELD = /^[\w-]+:/;
 // Messaging apps put word joiners around bullets, and direction marks before lines.
 const INVISIBLE_CHARACTERS = /\u2060|^[\u200B\u200E\u200F]+/gm;
 
-// The level of a heading is its rank minus this, so it is below the indentation of every other line.
+// Subtracted from the rank of a heading (1 to 6), so its level is negative and every other line nests under it.
 const HEADING_LEVEL_OFFSET = 7;
 
 interface ItemLine {
   /** The line after its bullet or heading marker. */
   text: string;
   level: number;
-  /** False for plain text, in which a backslash is no escape. */
+  /** False for plain text, in which a backslash is not an escape character. */
   isMarkdown: boolean;
   isList?: boolean;
 }

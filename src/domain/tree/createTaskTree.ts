@@ -66,9 +66,9 @@ export function createTaskTree(initialRows: Rows = { lists: [], tasks: [] }): Mu
     for (const entry of getEntries(removedIds)) {
       deletedRootIds.delete(entry.row.id);
       if (entry.kind === 'task') deadlineIndex.replaceTask(entry.row, undefined);
-      graph.remove(entry);
+      graph.removeEntry(entry);
     }
-    graph.commit();
+    graph.commitUpdates();
 
     if (lists.length > 0 || removedIds.length > 0) {
       const visibleLists = getLists().filter((list) => !list.deleted);

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@/domain/search';
+import { normalizeSearchText } from '@/domain/normalizeSearchText';
 import type { Task, TaskList } from '@/domain/types';
 
 import { getRank } from './rank';
@@ -20,9 +20,9 @@ interface BaseEntry<Kind, Row, Node> {
   totals: { -readonly [Field in keyof NodeTotals]: number };
   /** Null for a list, and for a task whose list is missing. */
   parent: Entry | null;
-  /** The task that `row.parentId` names. Unlike `parent`, these links can form a cycle. */
-  namedParent: TaskEntry | null;
-  /** The last cycle check that passed this entry. */
+  /** The task whose id is `row.parentId`. Unlike `parent`, these links can form a cycle. */
+  referencedParent: TaskEntry | null;
+  /** The id of the last traversal in `findCycleMembers` that visited this entry. */
   traversalId: number;
   /** In display order, deleted children included. */
   children: TaskEntry[];
@@ -65,7 +65,7 @@ function createEntry<Kind, Row, Node>(kind: Kind, row: Row): BaseEntry<Kind, Row
       doneLeafCount: 0,
     },
     parent: null,
-    namedParent: null,
+    referencedParent: null,
     traversalId: 0,
     children: [],
     searchTitle: '',

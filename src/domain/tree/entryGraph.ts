@@ -10,14 +10,14 @@ import {
 } from './entry';
 import { refreshEntries } from './rollup';
 
-/** The entries and their links. After any `putList`, `putTask` and `remove` calls, `commit` makes it readable. */
+/** The entries and their links. After any `putList`, `putTask` and `removeEntry` calls, `commitUpdates` makes it readable. */
 interface EntryGraph {
   lists: ReadonlyMap<string, ListEntry>;
   tasks: ReadonlyMap<string, TaskEntry>;
   putList(list: TaskList): void;
   putTask(task: Task): void;
-  remove(entry: Entry): void;
-  commit(): void;
+  removeEntry(entry: Entry): void;
+  commitUpdates(): void;
   getLocation(entry: Entry): EntryLocation;
 }
 
@@ -53,18 +53,18 @@ export function createEntryGraph(): EntryGraph {
     changedEntries.push(entry);
   }
 
-  /** Returns the tasks on the cycles that can be reached from `starts`, visiting each ancestor once. */
-  function findCycleMembers(starts: readonly TaskEntry[]): Set<TaskEntry> {
+  /** Returns the tasks on the cycles that can be reached from `startEntries`, visiting each ancestor once. */
+  function findCycleMembers(startEntries: readonly TaskEntry[]): Set<TaskEntry> {
     const members = new Set<TaskEntry>();
     const firstTraversalId = lastTraversalId + 1;
-    for (const start of starts) {
+    for (const start of startEntries) {
       lastTraversalId += 1;
       let entry: TaskEntry | null = start;
-      for (; entry && entry.traversalId < firstTraversalId; entry = entry.namedParent) {
+      for (; entry && entry.traversalId < firstTraversalId; entry = entry.referencedParent) {
         entry.traversalId = lastTraversalId;
       }
       if (entry?.traversalId !== lastTraversalId) continue;
-      for (; entry && !members.has(entry); entry = entry.namedParent) members.add(entry);
+      for (; entry && !members.has(entry); entry = entry.referencedParent) members.add(entry);
     }
     return members;
   }
@@ -74,12 +74,12 @@ export function createEntryGraph(): EntryGraph {
     unresolvedTasks.clear();
     for (const entry of entries) {
       const { parentId } = entry.row;
-      entry.namedParent = parentId === null ? null : (tasks.get(parentId) ?? null);
+      entry.referencedParent = parentId === null ? null : (tasks.get(parentId) ?? null);
     }
 
     const cycleMembers = findCycleMembers(entries);
     for (const entry of [...entries, ...cycleMembers]) {
-      const parentTask = cycleMembers.has(entry) ? null : entry.namedParent;
+      const parentTask = cycleMembers.has(entry) ? null : entry.referencedParent;
       const parent = parentTask ?? lists.get(entry.row.listId) ?? null;
       setParent(entry, parent);
       if (!parent || (entry.row.parentId !== null && !parentTask)) unresolvedTasks.add(entry);
@@ -111,7 +111,7 @@ export function createEntryGraph(): EntryGraph {
       changedEntries.push(entry);
     },
 
-    remove(entry) {
+    removeEntry(entry) {
       for (const child of entry.children) {
         if (child.parent === entry) unresolvedTasks.add(child);
       }
@@ -125,7 +125,7 @@ export function createEntryGraph(): EntryGraph {
       }
     },
 
-    commit() {
+    commitUpdates() {
       linkUnresolvedTasks();
       refreshEntries(changedEntries);
       changedEntries = [];
@@ -133,15 +133,16 @@ export function createEntryGraph(): EntryGraph {
 
     getLocation(entry) {
       const uncachedEntries: Entry[] = [];
-      let top = entry;
-      for (; top.parent && !locations.has(top); top = top.parent) uncachedEntries.push(top);
+      let ancestor = entry;
+      for (; ancestor.parent && !locations.has(ancestor); ancestor = ancestor.parent)
+        uncachedEntries.push(ancestor);
 
       let location =
-        locations.get(top) ??
-        (top.kind === 'list'
-          ? { listId: top.row.id, depth: 0, isDeleted: top.row.deleted }
-          : { listId: top.row.listId, depth: 1, isDeleted: true });
-      locations.set(top, location);
+        locations.get(ancestor) ??
+        (ancestor.kind === 'list'
+          ? { listId: ancestor.row.id, depth: 0, isDeleted: ancestor.row.deleted }
+          : { listId: ancestor.row.listId, depth: 1, isDeleted: true });
+      locations.set(ancestor, location);
       for (let next = uncachedEntries.pop(); next; next = uncachedEntries.pop()) {
         location = {
           listId: location.listId,

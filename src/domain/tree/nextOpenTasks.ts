@@ -3,17 +3,17 @@ import type { Task } from '@/domain/types';
 import type { Entry, TaskEntry } from './entry';
 import { sortByDeadline } from './rank';
 
-/** One task, or a whole `subtree` whose best task is `task`. */
+/** One task, or a whole `subtree` whose lowest-ranked task is `task`. */
 interface Candidate {
   task: TaskEntry;
   subtree?: Entry;
 }
 
 /**
- * Finds the `count` best tasks of one kind. Each candidate stands for at least one task of its rank, so only the
- * best `count` candidates are ever expanded.
+ * Finds the `count` lowest-ranked open tasks whose `isAllDay` equals `allDay`, by best-first search. Each candidate
+ * contains at least one task of its rank, so at most `count` candidates are kept.
  */
-function findBestTasks(roots: readonly Entry[], count: number, allDay: boolean): Task[] {
+function findLowestRankedTasks(roots: readonly Entry[], count: number, allDay: boolean): Task[] {
   const nextTaskField = allDay ? 'nextAllDayTask' : 'nextTimedTask';
   const tasks: Task[] = [];
   const candidates: Candidate[] = [];
@@ -34,8 +34,8 @@ function findBestTasks(roots: readonly Entry[], count: number, allDay: boolean):
   }
 
   addSubtrees(roots);
-  for (let best = candidates.shift(); best; best = candidates.shift()) {
-    const { task, subtree } = best;
+  for (let candidate = candidates.shift(); candidate; candidate = candidates.shift()) {
+    const { task, subtree } = candidate;
     // The last result needs no other task of its subtree, so a `count` of 1 never descends.
     if (!subtree || tasks.length === count - 1) {
       tasks.push(task.row);
@@ -50,6 +50,6 @@ function findBestTasks(roots: readonly Entry[], count: number, allDay: boolean):
 }
 
 export function findNextOpenTasks(roots: readonly Entry[], count: number): Task[] {
-  const tasks = [...findBestTasks(roots, count, false), ...findBestTasks(roots, count, true)];
+  const tasks = [...findLowestRankedTasks(roots, count, false), ...findLowestRankedTasks(roots, count, true)];
   return sortByDeadline(tasks).slice(0, count);
 }

@@ -3,7 +3,7 @@ import { reuseIfEqual } from '@/domain/arrays';
 import type { Entry, TaskEntry } from './entry';
 import { compareSortKeys } from './rank';
 
-/** Drops the children that left `entry`, and sorts the rest. */
+/** Removes the children whose parent is no longer `entry`, and sorts the rest. */
 function refreshChildren(entry: Entry): void {
   entry.children = entry.children
     .filter((child) => child.parent === entry)

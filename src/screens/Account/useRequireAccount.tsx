@@ -32,7 +32,7 @@ function SignInSheet({ message, onClose }: { message?: string; onClose: CloseShe
 
 /**
  * Returns a function that resolves with true once a user is signed in, after a sign-in sheet if needed.
- * `message` says why the action needs an account. A first sign-in gives all rows new ids: see `mergedIds`.
+ * `message` says why the action needs an account. A first sign-in gives all rows new ids: see `newIdsByOldId`.
  */
 export function useRequireAccount(): (message?: string) => Promise<boolean> {
   const { accountStore } = useRuntime();

@@ -30,7 +30,7 @@ export function useSelectedDate(today: Date): DateSelection {
     const date = getAdjacentMonthDay(selectedDate, monthOffset, today);
     if (!date) return;
     setSelectedDate(date);
-    screenReader.announce(formatter.formatDate(date, 'monthYear'));
+    screenReader.announceMessage(formatter.formatDate(date, 'monthYear'));
   }
 
   return {

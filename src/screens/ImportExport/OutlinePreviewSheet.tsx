@@ -62,7 +62,7 @@ export function OutlinePreviewSheet({
     });
     onClose(undo !== null);
     if (!undo) return;
-    services.haptics.play('success');
+    services.haptics.playEffect('success');
     showMessage(t(taskCount > 0 ? 'import.addedTasks' : 'import.addedLists', { count }), undo);
   }
 

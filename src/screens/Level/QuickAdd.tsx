@@ -46,7 +46,7 @@ export function QuickAdd({ nodeId, onAdded, onFocusChange }: QuickAddProps): Rea
 
   // Voice entry can include a sign-in, which gives the level a new id after these functions were created.
   function getCurrentNodeId(): string {
-    return taskStore.getState().mergedIds.get(nodeId) ?? nodeId;
+    return taskStore.getState().newIdsByOldId.get(nodeId) ?? nodeId;
   }
 
   function reportAddedTask(): void {
@@ -57,7 +57,7 @@ export function QuickAdd({ nodeId, onAdded, onFocusChange }: QuickAddProps): Rea
     taskStore
       .getState()
       .commitEdit((context) => createTask(context, { parentNodeId: getCurrentNodeId(), title }));
-    services.screenReader.announce(t('level.added', { title: shortenTitle(title) }));
+    services.screenReader.announceMessage(t('level.added', { title: shortenTitle(title) }));
     reportAddedTask();
   }
 

@@ -43,7 +43,7 @@ export function usePaywallFlow(onRestoreCancelled?: () => void): PaywallFlow {
   }
 
   function playOutcomeHaptic(newOutcome: BillingOutcome): void {
-    if (newOutcome === 'purchased' || newOutcome === 'restored') services.haptics.play('success');
+    if (newOutcome === 'purchased' || newOutcome === 'restored') services.haptics.playEffect('success');
   }
 
   return {

@@ -22,7 +22,7 @@ export function useRestoreNode(): (node: TreeNode) => void {
       list: shortenTitle(getNodeTitle(listNode)),
     });
     const { undo } = commitEdit((context) => restoreNode(context, { nodeId: node.id }));
-    services.haptics.play('success');
+    services.haptics.playEffect('success');
     showMessage(message, undo);
   };
 }

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionRow } from '@/components/ActionRow';
 import { type Option, useOptionPicker } from '@/components/sheet/useOptionPicker';
-import { findSupportedLanguage } from '@/domain/language';
+import { findSupportedLanguage, NATIVE_LANGUAGE_NAMES } from '@/domain/language';
 import { type Language, LANGUAGES } from '@/domain/settings';
 import { useLocalePreferences } from '@/hooks/useLocalePreferences';
 import { useSettingsStore } from '@/hooks/useSettingsStore';
-import { LANGUAGE_DEFINITIONS } from '@/i18n/languages';
 
 export function LanguageRow(): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +16,7 @@ export function LanguageRow(): ReactElement {
   const deviceLanguage = findSupportedLanguage(useLocalePreferences().languageTags);
 
   function createOption(value: Language | null): Option<Language | null> {
-    const { nativeName } = LANGUAGE_DEFINITIONS[value ?? deviceLanguage];
+    const nativeName = NATIVE_LANGUAGE_NAMES[value ?? deviceLanguage];
     if (value === null) return { value, label: t('settings.deviceLanguage'), detail: nativeName };
     const translatedName = t(`languageNames.${value}`);
     return { value, label: nativeName, detail: translatedName === nativeName ? undefined : translatedName };
@@ -36,7 +35,7 @@ export function LanguageRow(): ReactElement {
     <ActionRow
       icon="language-outline"
       label={t('settings.language')}
-      value={LANGUAGE_DEFINITIONS[languageSetting ?? deviceLanguage].nativeName}
+      value={NATIVE_LANGUAGE_NAMES[languageSetting ?? deviceLanguage]}
       hasChevron
       onPress={pickLanguage}
     />

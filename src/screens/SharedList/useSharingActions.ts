@@ -37,7 +37,7 @@ export function useSharingActions(list: TaskList): SharingActions {
   async function createInvite(): Promise<void> {
     if (!(await requireAccount(t('sharing.signInReason')))) return;
     // Signing in has given a local list a new id.
-    const listId = taskStore.getState().mergedIds.get(list.id) ?? list.id;
+    const listId = taskStore.getState().newIdsByOldId.get(list.id) ?? list.id;
     const result = await requestWithPaywall({ kind: 'share', listTitle: list.title }, () =>
       sharing.createInvite(listId),
     );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOptionPicker } from '@/components/sheet/useOptionPicker';
+import { NATIVE_LANGUAGE_NAMES } from '@/domain/language';
 import { findSpeechLanguage, SPEECH_LANGUAGES } from '@/domain/speechLocales';
 import { useSettingsStore } from '@/hooks/useSettingsStore';
 
@@ -18,7 +19,8 @@ export function useSpeechLanguage(): SpeechLanguageSetting {
   const updateSettings = useSettingsStore((state) => state.updateSettings);
 
   async function pickLanguage(): Promise<boolean> {
-    const languageOptions = SPEECH_LANGUAGES.map(({ code, locale, nativeName }) => {
+    const languageOptions = SPEECH_LANGUAGES.map(({ code, locale }) => {
+      const nativeName = NATIVE_LANGUAGE_NAMES[code];
       const translatedName = t(`voice.languages.${code}`);
       return {
         value: locale,
@@ -36,7 +38,7 @@ export function useSpeechLanguage(): SpeechLanguageSetting {
   }
 
   return {
-    languageName: language?.nativeName ?? t('voice.deviceDefault'),
+    languageName: language ? NATIVE_LANGUAGE_NAMES[language.code] : t('voice.deviceDefault'),
     isDeviceDefault: !language,
     pickLanguage,
   };

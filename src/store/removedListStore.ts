@@ -15,43 +15,44 @@ interface JoinedLists {
   titlesById: Record<string, string>;
 }
 
-interface LostListState {
-  /** A joined list that sync has removed, until `forgetList` acknowledges it. */
-  lostList: { id: string; title: string } | null;
-  forgetList(listId: string): void;
+interface RemovedListState {
+  /** A joined list that sync has removed, until `acknowledgeRemoval` is called. */
+  removedList: { id: string; title: string } | null;
+  acknowledgeRemoval(listId: string): void;
   /** Runs `leaveList` without reporting the removal of `listId` that it causes. */
   suppressReport<Result>(listId: string, leaveList: () => Promise<Result>): Promise<Result>;
 }
 
-export type LostListStore = StoreApi<LostListState>;
+export type RemovedListStore = StoreApi<RemovedListState>;
 
-export async function openLostListStore(
+export async function openRemovedListStore(
   taskStore: TaskStore,
   keyValueStorage: KeyValueStorage,
-): Promise<LostListStore> {
+): Promise<RemovedListStore> {
   const storedLists = createStoredValue<JoinedLists>(keyValueStorage, STORAGE_KEY);
   let joinedLists = (await storedLists.read()) ?? { accountId: null, titlesById: {} };
   const suppressedIds = new Set<string>();
 
-  function updateJoinedLists(forgottenId?: string): void {
+  function updateJoinedLists(acknowledgedId?: string): void {
     const { tree, accountId } = taskStore.getState();
     const titlesById = accountId === joinedLists.accountId ? { ...joinedLists.titlesById } : {};
-    if (forgottenId) delete titlesById[forgottenId];
+    if (acknowledgedId) delete titlesById[acknowledgedId];
     for (const list of getSharedLists(tree)) {
       if (!isListOwner(list, accountId)) titlesById[list.id] = list.title;
     }
     if (!shallow(titlesById, joinedLists.titlesById)) void storedLists.write({ accountId, titlesById });
     joinedLists = { accountId, titlesById };
 
-    const lostList = Object.entries(titlesById)
+    const removedList = Object.entries(titlesById)
       .map(([id, title]) => ({ id, title }))
       .find(({ id }) => !tree.getList(id) && !suppressedIds.has(id));
-    if (lostList?.id !== store.getState().lostList?.id) store.setState({ lostList: lostList ?? null });
+    if (removedList?.id !== store.getState().removedList?.id)
+      store.setState({ removedList: removedList ?? null });
   }
 
-  const store = createStore<LostListState>(() => ({
-    lostList: null,
-    forgetList: updateJoinedLists,
+  const store = createStore<RemovedListState>(() => ({
+    removedList: null,
+    acknowledgeRemoval: updateJoinedLists,
     suppressReport(listId, leaveList) {
       suppressedIds.add(listId);
       return leaveList().finally(() => {

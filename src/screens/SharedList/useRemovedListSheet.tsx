@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { shortenTitle } from '@/i18n/shortenTitle';
 
 /** Returns the function that tells the user that they are no longer in a list. It resolves on close. */
-export function useLostListSheet(): (listTitle: string) => Promise<void> {
+export function useRemovedListSheet(): (listTitle: string) => Promise<void> {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
 

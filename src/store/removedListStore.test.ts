@@ -3,7 +3,7 @@ import { createErrorResponse } from '@test/fakeNetwork';
 import { buildListRemovalPull, buildSharedListPull } from '@test/premium';
 import { startPremiumDevice } from '@test/premiumDevice';
 
-const getLostTitle = ({ lostListStore }) => lostListStore.getState().lostList?.title;
+const getRemovedTitle = ({ removedListStore }) => removedListStore.getState().removedList?.title;
 const removeList = ({ syncStorage }) => syncStorage.applyPullPage(buildListRemovalPull('Trip'));
 
 async function startAsEditor() {
@@ -17,7 +17,7 @@ test('reports a joined list that sync removes', async () => {
 
   await removeList(device);
 
-  expect(getLostTitle(device)).toBe('Trip');
+  expect(getRemovedTitle(device)).toBe('Trip');
 });
 
 test('keeps the report across restarts until it is acknowledged', async () => {
@@ -25,17 +25,17 @@ test('keeps the report across restarts until it is acknowledged', async () => {
   await removeList(device);
 
   await device.restart();
-  expect(getLostTitle(device)).toBe('Trip');
+  expect(getRemovedTitle(device)).toBe('Trip');
 
-  device.lostListStore.getState().forgetList('Trip');
+  device.removedListStore.getState().acknowledgeRemoval('Trip');
   await device.restart();
-  expect(getLostTitle(device)).toBeUndefined();
+  expect(getRemovedTitle(device)).toBeUndefined();
 });
 
 test('never reports a list that the user leaves', async () => {
   const device = await startAsEditor();
   const listener = jest.fn();
-  device.lostListStore.subscribe(listener);
+  device.removedListStore.subscribe(listener);
   device.network.setRoute('DELETE /lists/:id/members/:userId', null);
   device.network.setRoute('GET /sync/pull', buildListRemovalPull('Trip'));
 
@@ -51,7 +51,7 @@ test('reports a removal that follows a failed attempt to leave', async () => {
 
   await removeList(device);
 
-  expect(getLostTitle(device)).toBe('Trip');
+  expect(getRemovedTitle(device)).toBe('Trip');
 });
 
 test('reports nothing at sign-out', async () => {
@@ -59,5 +59,5 @@ test('reports nothing at sign-out', async () => {
 
   await device.accountStore.getState().signOut();
 
-  expect(getLostTitle(device)).toBeUndefined();
+  expect(getRemovedTitle(device)).toBeUndefined();
 });
