@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { blockWrites, chooseFile, downloadExport, openSettingsRow, tapOption } from './support/outline';
+import { blockWrites, chooseFile, downloadExport } from './support/importExport';
+import { openSettingsRow, tapOption } from './support/screenActions';
 import { SAMPLE_LISTS } from '../dev/sampleData/sampleLists';
 
 async function exportBackup(device) {

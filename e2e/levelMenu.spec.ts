@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { selectLevelAction } from './support/outline';
+import { selectLevelAction } from './support/screenActions';
 
 const PACKING = {
   title: 'Packing',

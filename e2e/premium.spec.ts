@@ -1,7 +1,7 @@
 import { createIdToken, failRequests, signIn, signOut } from './support/account';
 import { expect, test } from './support/fixtures';
 import {
-  callStore,
+  callFakeBilling,
   createInvite,
   getAdBanner,
   getPaywall,
@@ -67,11 +67,11 @@ test('acceptance 10: Restore on a new device removes the ad and unlocks voice en
   await oldDevice.tapButton('Settings');
   await restorePurchases(oldDevice, 'Expired');
   await expect(oldDevice.getHeading('Your Premium has ended')).toBeVisible();
-  await callStore(oldDevice, 'setSubscriptionStatus', 'active');
+  await callFakeBilling(oldDevice, 'setSubscriptionStatus', 'active');
 
   const device = await createDevice();
   await device.launch();
-  await callStore(device, 'setStoreAccount', await callStore(oldDevice, 'getStoreAccount'));
+  await callFakeBilling(device, 'setStoreAccount', await callFakeBilling(oldDevice, 'getStoreAccount'));
   await signIn(device, idToken);
   await getAdBanner(device).tap();
   await restorePurchases(device);

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { deleteRow, openSettingsRow } from './support/outline';
+import { deleteRow, openSettingsRow } from './support/screenActions';
 
 const LISTS = [
   { title: 'Thesis', children: ['Intro', { title: 'Chapter 1', children: ['Method', 'Data'] }, 'Summary'] },

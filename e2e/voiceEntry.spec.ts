@@ -1,5 +1,5 @@
-import { openVoiceEntry } from './support/deviceFeatures';
 import { expect, test } from './support/fixtures';
+import { openVoiceEntry } from './support/voiceEntry';
 
 test('a corrected transcript becomes a task at the current level', async ({ device }) => {
   await openVoiceEntry(device, { permission: 'undetermined' });

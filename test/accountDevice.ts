@@ -1,16 +1,16 @@
 import { openAccountStores } from '@/runtime/accountStores';
 
 import { signInTestUser } from './account';
+import { createFakeEnvironment, TEST_CONFIG } from './environment';
 import { createFakeNetwork } from './fakeNetwork';
 import { createTestStorage } from './storage';
 import { createFakeAppState } from '../dev/fakes/appState';
-import { createMemoryStorage } from '../dev/fakes/createMemoryStorage';
 import { createFakeIdentity } from '../dev/fakes/identity';
 import { createFakeSecureStorage } from '../dev/fakes/secureStorage';
 
 export const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
-/** Makes `route` wait. The returned function answers the waiting requests and restores the route. */
+/** Keeps the requests for `route` pending. The returned function resolves them with `body` and restores the route. */
 export function deferRoute(network, route) {
   let resolveResponse;
   const response = new Promise((resolve) => (resolveResponse = resolve));
@@ -37,9 +37,9 @@ export async function openDevice({ storage, services }) {
 export async function createLocalDevice() {
   const storage = await createTestStorage();
   jest.useFakeTimers();
-  const environment = { systemStorage: createMemoryStorage(), showPrompt: async ({ choices }) => choices[0] };
+  const environment = createFakeEnvironment();
   const services = {
-    config: { apiUrl: 'https://api.stepwell.example' },
+    config: TEST_CONFIG,
     appState: createFakeAppState(environment),
     identity: createFakeIdentity(environment),
     secureStorage: createFakeSecureStorage(environment),

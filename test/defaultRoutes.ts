@@ -1,12 +1,19 @@
 import { buildUser } from './account';
+import { buildPullPage } from './factories';
+
+export const NO_ENTITLEMENT = {
+  premium: false,
+  status: 'none',
+  productId: null,
+  expiresAt: null,
+  willRenew: false,
+  store: null,
+  source: null,
+};
 
 export function buildPullResponse(overrides = {}) {
   return {
-    lists: [],
-    tasks: [],
-    memberships: [],
-    settings: null,
-    tombstones: [],
+    ...buildPullPage(),
     cursor: { since: '2027-01-01T00:00:00.000001Z', afterId: 'last-row' },
     hasMore: false,
     ...overrides,
@@ -20,7 +27,7 @@ export function createPushRoute(code = null) {
   });
 }
 
-/** The answers of a server that accepts every change and has no data. */
+/** Returns the routes of a server that accepts every change and has no data. */
 export function createDefaultRoutes() {
   let tokenCount = 0;
 
@@ -42,14 +49,6 @@ export function createDefaultRoutes() {
     'POST /sync/push': createPushRoute(),
     'GET /sync/pull': buildPullResponse(),
     'GET /holidays': [],
-    'GET /entitlement': {
-      premium: false,
-      status: 'none',
-      productId: null,
-      expiresAt: null,
-      willRenew: false,
-      store: null,
-      source: null,
-    },
+    'GET /entitlement': NO_ENTITLEMENT,
   };
 }

@@ -72,6 +72,13 @@ export interface TreeLiteral {
   [title: string]: TreeLiteral | Partial<Task & TaskList> | undefined;
 }
 
+/** Returns the literal of `taskCount` sibling tasks, titled "Task 0", "Task 1" and so on, each with `fields`. */
+export function buildNumberedTasks(taskCount: number, fields: Partial<Task> = {}): TreeLiteral {
+  return Object.fromEntries(
+    Array.from({ length: taskCount }, (_, index) => [`Task ${index}`, { $: fields }]),
+  );
+}
+
 function getChildLiterals(literal: TreeLiteral): [string, TreeLiteral][] {
   return Object.entries(literal).filter(([key]) => key !== '$') as [string, TreeLiteral][];
 }

@@ -9,12 +9,12 @@ class ErrorResponse {
   }
 }
 
-/** Return it from a route to answer with an error. */
+/** Returns a route result that the client receives as an HTTP error. */
 export const createErrorResponse = (status, code = 'error', headers = {}) =>
   new ErrorResponse(status, code, headers);
 
-/** A route that never answers, so the request times out. */
-export const withholdResponse = () => new Promise(() => {});
+/** A route that never responds, so the request times out. */
+export const simulateTimeout = () => new Promise(() => {});
 
 /** A route whose connection breaks. */
 export const dropConnection = () => Promise.reject(new AxiosError('Network Error', 'ERR_NETWORK'));
@@ -117,7 +117,7 @@ export function createFakeNetwork() {
   };
 }
 
-/** Has the server refuse the session's tokens during one sync. */
+/** Runs one sync in which the server responds to the access token and the refresh token with 401. */
 export async function expireSession({ services: { network }, syncStore }) {
   const routes = ['POST /sync/push', 'GET /sync/pull', 'POST /auth/refresh'];
   routes.forEach((route) => network.setRoute(route, createErrorResponse(401, 'invalid_token')));

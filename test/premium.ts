@@ -1,17 +1,6 @@
-import { TEST_USER } from './account';
-import { buildPullResponse } from './defaultRoutes';
-import { buildList, buildMembership } from './factories';
+import { NO_ENTITLEMENT } from './defaultRoutes';
 
 export const VERIFY_ROUTE = 'POST /entitlement/verify';
-
-export const NO_ENTITLEMENT = {
-  premium: false,
-  status: 'none',
-  productId: null,
-  expiresAt: null,
-  willRenew: false,
-  store: null,
-};
 
 export function buildEntitlement(fields = {}) {
   return {
@@ -36,22 +25,4 @@ export function setEntitlementRoutes(network, initialEntitlement = NO_ENTITLEMEN
     entitlement = buildEntitlement({ premium, status, productId, expiresAt, willRenew: premium });
     return entitlement;
   });
-}
-
-/** Returns a pull response with the shared list `title`. The first of `memberNames` owns it. */
-export function buildSharedListPull(title, memberNames = [TEST_USER.displayName]) {
-  const memberships = memberNames.map((displayName, index) =>
-    buildMembership({
-      listId: title,
-      userId: `user-${displayName.toLowerCase()}`,
-      role: index === 0 ? 'owner' : 'editor',
-      displayName,
-    }),
-  );
-  const list = buildList({ id: title, title, ownerId: memberships[0].userId, shared: true });
-  return buildPullResponse({ lists: [list], memberships });
-}
-
-export function buildListRemovalPull(listId) {
-  return buildPullResponse({ tombstones: [{ entity: 'list', entityId: listId }] });
 }

@@ -6,25 +6,25 @@ import { openPremiumStores, startPremium } from '@/runtime/premiumStores';
 
 import { signInTestUser } from './account';
 import { flushPromises } from './accountDevice';
+import { createFakeEnvironment, TEST_CONFIG, TEST_NOW } from './environment';
 import { createFakeNetwork } from './fakeNetwork';
 import { setEntitlementRoutes } from './premium';
-import { createTestStorage } from './storage';
+import { connectStorageServices, createTestStorage } from './storage';
 import { createFakeAppState } from '../dev/fakes/appState';
 import { createFakeBilling } from '../dev/fakes/billing';
-import { createMemoryStorage } from '../dev/fakes/createMemoryStorage';
 import { createFakeIdentity } from '../dev/fakes/identity';
 import { createFakeSecureStorage } from '../dev/fakes/secureStorage';
 
 /** Starts the account, sharing and Premium stores without a UI, on fake timers and signed in as TEST_USER. */
 export async function startPremiumDevice(serverEntitlement) {
   const storage = await createTestStorage();
-  jest.useFakeTimers({ now: new Date(2027, 11, 15, 12) });
-  const showPrompt = jest.fn(async ({ choices }) => choices[0]);
-  const environment = { showPrompt, systemStorage: createMemoryStorage() };
+  jest.useFakeTimers({ now: TEST_NOW });
+  const environment = createFakeEnvironment();
+  const { showPrompt } = environment;
   const network = createFakeNetwork();
   const billing = createFakeBilling(environment);
   const services = {
-    config: { apiUrl: 'https://api.stepwell.example' },
+    config: TEST_CONFIG,
     createId: randomUUID,
     appState: createFakeAppState(environment),
     identity: createFakeIdentity(environment),
@@ -42,11 +42,7 @@ export async function startPremiumDevice(serverEntitlement) {
 
     async restart() {
       stopFunctions.forEach((stop) => stop());
-      const { database, keyValueStorage } = storage.connect();
-      Object.assign(
-        device,
-        await openCoreStores({ ...services, keyValueStorage, openDatabase: async () => database }),
-      );
+      Object.assign(device, await openCoreStores({ ...services, ...connectStorageServices(storage) }));
       Object.assign(device, await openAccountStores({ ...device }));
       Object.assign(device, await openPremiumStores(device));
       stopFunctions = [device.syncStore.getState().startAutoSync(), startPremium({ ...device })];

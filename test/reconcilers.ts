@@ -5,22 +5,19 @@ import { bindLanguage } from '@/runtime/bindLanguage';
 import { openCoreStores } from '@/runtime/coreStores';
 import { openDeviceStores, startReconcilers } from '@/runtime/deviceStores';
 
+import { createFakeEnvironment, TEST_NOW } from './environment';
 import { seedTree } from './factories';
-import { createTestStorage } from './storage';
+import { connectStorageServices, createTestStorage } from './storage';
 import { createFakeAppState } from '../dev/fakes/appState';
-import { createMemoryStorage } from '../dev/fakes/createMemoryStorage';
 import { createFakeDeviceCalendar } from '../dev/fakes/deviceCalendar';
 import { createFakeDeviceLocale } from '../dev/fakes/deviceLocale';
 import { createFakeNotifications } from '../dev/fakes/notifications';
 import { createFakeScreenReader } from '../dev/fakes/screenReader';
 import { createFakeWidget } from '../dev/fakes/widget';
 
-/** A Wednesday. */
-const NOW = new Date(2027, 11, 15, 12);
+export const getMinutesFromNow = (minutes) => new Date(TEST_NOW.getTime() + minutes * 60_000);
 
-export const getMinutesFromNow = (minutes) => new Date(NOW.getTime() + minutes * 60_000);
-
-/** Returns the tree literal of a task that is due `minutes` after NOW. */
+/** Returns the tree literal of a task that is due `minutes` after TEST_NOW. */
 export const buildDueTask = (minutes, fields = {}) => ({
   $: { deadline: getMinutesFromNow(minutes).toISOString(), ...fields },
 });
@@ -31,9 +28,9 @@ export const waitForReconcile = () => jest.advanceTimersByTimeAsync(1000);
 export async function startDevice(tree = {}) {
   jest.useRealTimers();
   const storage = await createTestStorage();
-  jest.useFakeTimers({ now: NOW });
-  const showPrompt = jest.fn(async ({ choices }) => choices[0]);
-  const environment = { showPrompt, systemStorage: createMemoryStorage() };
+  jest.useFakeTimers({ now: TEST_NOW });
+  const environment = createFakeEnvironment();
+  const { showPrompt } = environment;
   const services = {
     createId: randomUUID,
     appState: createFakeAppState(environment),
@@ -56,7 +53,7 @@ export async function startDevice(tree = {}) {
       stopReconcilers?.();
       const coreStores = await openCoreStores({
         ...services,
-        ...connectStorage(storage),
+        ...connectStorageServices(storage),
       });
       bindLanguage(coreStores);
       Object.assign(device, coreStores, await openDeviceStores(coreStores));
@@ -78,9 +75,4 @@ export async function startDevice(tree = {}) {
   seedTree(device.taskStore, tree);
   await waitForReconcile();
   return device;
-}
-
-function connectStorage(storage) {
-  const { database, keyValueStorage } = storage.connect();
-  return { keyValueStorage, openDatabase: async () => database };
 }

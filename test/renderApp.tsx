@@ -4,38 +4,27 @@ import { randomUUID } from 'node:crypto';
 import { createApp } from '@/App';
 import { getRuntime } from '@/runtime/createRuntime';
 
+import { createFakeEnvironment, TEST_CONFIG, TEST_NOW } from './environment';
 import { seedTree } from './factories';
 import { createFakeNetwork } from './fakeNetwork';
-import { createTestStorage } from './storage';
+import { connectStorageServices, createTestStorage } from './storage';
 import { createFakes } from '../dev/fakes';
-import { createMemoryStorage } from '../dev/fakes/createMemoryStorage';
 
 const TRANSITION_DURATION_MS = 500;
 
-const TEST_CONFIG = {
-  apiUrl: 'https://api.stepwell.example',
-  termsUrl: 'https://stepwell.example/terms',
-  privacyUrl: 'https://stepwell.example/privacy',
-  googleClientId: 'google-client',
-  appleClientId: 'apple-client',
-  version: '1.0.0',
-};
-
-/** Returns the fakes of one device. `showPrompt` picks the first choice unless a test mocks it. */
+/** Returns the fake services of one device, with its storage and its `showPrompt` mock. */
 export async function createTestServices(overrides = {}) {
   const storage = await createTestStorage();
-  const showPrompt = jest.fn(async ({ choices }) => choices[0]);
-  const { database, keyValueStorage } = storage.connect();
+  const environment = createFakeEnvironment();
   const services = {
-    ...createFakes({ showPrompt, systemStorage: createMemoryStorage() }),
+    ...createFakes(environment),
     config: TEST_CONFIG,
     createId: randomUUID,
-    openDatabase: async () => database,
-    keyValueStorage,
+    ...connectStorageServices(storage),
     network: createFakeNetwork(),
     ...overrides,
   };
-  return { services, storage, showPrompt };
+  return { services, storage, showPrompt: environment.showPrompt };
 }
 
 export async function advanceTime(durationMs) {
@@ -54,7 +43,7 @@ export async function finishTransitions() {
  */
 export async function renderApp({
   tree = {},
-  now = new Date(2027, 11, 15, 12),
+  now = TEST_NOW,
   showOnboarding = false,
   prepareServices,
   prepareRuntime,

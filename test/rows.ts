@@ -4,11 +4,11 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { finishTransitions, press } from './renderApp';
 
-const getRowName = (title) => new RegExp(`^${title}, `);
+const getRowNamePattern = (title) => new RegExp(`^${title}, `);
 
 /** Returns the task row or the list card titled `title`, or null. */
 export function queryRow(title) {
-  return screen.queryByRole('button', { name: getRowName(title) });
+  return screen.queryByRole('button', { name: getRowNamePattern(title) });
 }
 
 export function getTaskTitles() {
@@ -17,9 +17,9 @@ export function getTaskTitles() {
     .map((row) => row.props.accessibilityLabel.split(', ')[0]);
 }
 
-/** Drills down from the current screen through `titles`. */
+/** Opens the row of each of `titles` in turn, starting on the current screen. */
 export async function openLevel(...titles) {
-  for (const title of titles) await press(getRowName(title));
+  for (const title of titles) await press(getRowNamePattern(title));
 }
 
 /** Moves a finger on the row `id` through each of `offsets`, in points to the right, and ends in `endState`. */

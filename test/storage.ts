@@ -55,18 +55,18 @@ export async function createTestStorage(): Promise<TestStorage> {
     killProcess();
     const processId = runningProcessId;
 
-    function read<Result>(operation: () => Result): Promise<Result> {
+    function runWhileAlive<Result>(operation: () => Result): Promise<Result> {
       return new Promise((resolve) => {
         if (processId === runningProcessId) resolve(operation());
       });
     }
 
-    function write(target: WriteTarget, operation: () => unknown): Promise<void> {
+    function runWrite(target: WriteTarget, operation: () => unknown): Promise<void> {
       if (processId === runningProcessId && scheduledKill && scheduledKill.remainingWriteCount-- === 0) {
         scheduledKill.onKilled();
         killProcess();
       }
-      return read(() => {
+      return runWhileAlive(() => {
         if (failingTargets.includes(target)) throw new Error('database or disk is full');
         operation();
       });
@@ -75,17 +75,19 @@ export async function createTestStorage(): Promise<TestStorage> {
     return {
       database: {
         execute: (sql) =>
-          sql === 'ROLLBACK' ? read(() => void sqlite.run(sql)) : write('database', () => sqlite.run(sql)),
-        run: (sql, parameters) => write('database', () => sqlite.run(sql, parameters)),
-        query: (sql, parameters = []) => read(() => queryRows(sqlite, sql, parameters)),
+          sql === 'ROLLBACK'
+            ? runWhileAlive(() => void sqlite.run(sql))
+            : runWrite('database', () => sqlite.run(sql)),
+        run: (sql, parameters) => runWrite('database', () => sqlite.run(sql, parameters)),
+        query: (sql, parameters = []) => runWhileAlive(() => queryRows(sqlite, sql, parameters)),
       },
       keyValueStorage: {
-        getItem: (key) => read(() => values.get(key) ?? null),
-        getAllKeys: () => read(() => [...values.keys()]),
-        multiGet: (keys) => read(() => keys.map((key) => [key, values.get(key) ?? null] as const)),
+        getItem: (key) => runWhileAlive(() => values.get(key) ?? null),
+        getAllKeys: () => runWhileAlive(() => [...values.keys()]),
+        multiGet: (keys) => runWhileAlive(() => keys.map((key) => [key, values.get(key) ?? null] as const)),
         multiSet: (pairs) =>
-          write('keyValueStorage', () => pairs.forEach(([key, value]) => values.set(key, value))),
-        multiRemove: (keys) => write('keyValueStorage', () => keys.forEach((key) => values.delete(key))),
+          runWrite('keyValueStorage', () => pairs.forEach(([key, value]) => values.set(key, value))),
+        multiRemove: (keys) => runWrite('keyValueStorage', () => keys.forEach((key) => values.delete(key))),
       },
     };
   }
@@ -105,4 +107,10 @@ export async function createTestStorage(): Promise<TestStorage> {
         scheduledKill = { remainingWriteCount: writeCount, onKilled };
       }),
   };
+}
+
+/** Starts an app process on `storage`, and returns its two storage services. */
+export function connectStorageServices(storage: TestStorage) {
+  const { database, keyValueStorage } = storage.connect();
+  return { keyValueStorage, openDatabase: async () => database };
 }

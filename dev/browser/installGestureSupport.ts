@@ -23,7 +23,7 @@ export function installGestureSupport(): void {
     if (gesture === 'swipeOrDrag') document.dispatchEvent(new Event('scroll'));
   });
 
-  // Otherwise a drag scrolls the page, and a swipe starts a fling that swallows the next tap.
+  // Otherwise a drag scrolls the page, and a swipe starts a fling that consumes the next tap.
   const preventScroll = (event: TouchEvent): void => {
     if (gesture === 'swipeOrDrag' && event.cancelable) event.preventDefault();
   };

@@ -19,7 +19,7 @@ interface PendingReminder {
   timeout: ReturnType<typeof setTimeout>;
 }
 
-/** Shows each reminder as a prompt when its time comes. */
+/** Shows each reminder as a prompt at its `fireAt`. */
 export const createFakeNotifications: FakeFactory<FakeNotifications> = (environment) => {
   const pendingByTaskId = new Map<string, PendingReminder>();
   const presentedTaskIds = new Set<string>();

@@ -11,7 +11,7 @@ export interface Order {
   accountId: string | null;
 }
 
-/** What the store knows about one customer. It is independent of the app's data and account. */
+/** The app store's record of one customer. It is independent of the app's data and account. */
 export interface StoreAccount {
   /** The identity of the customer's subscription, which all of its renewals share. */
   purchaseId: string;

@@ -34,10 +34,10 @@ function createDraft(seed: TaskSeed): TaskDraft {
 }
 
 export async function addLists(
-  { taskStore }: Pick<DataStores, 'taskStore'>,
+  { taskStore, writer }: Pick<DataStores, 'taskStore' | 'writer'>,
   lists: ListSeed[],
 ): Promise<void> {
   const drafts = lists.map((list) => ({ ...list, children: list.children?.map(createDraft) }));
   taskStore.getState().commitEdit((context) => createLists(context, drafts));
-  await taskStore.getState().flushWrites();
+  await writer.flush();
 }

@@ -1,15 +1,10 @@
 import { SAMPLE_LISTS } from '../../dev/sampleData/sampleLists';
 import { captureScreen } from '../support/captureScreen';
-import {
-  installClock,
-  openVoiceEntry,
-  runReconcilers,
-  setPermission,
-  setReminder,
-} from '../support/deviceFeatures';
+import { installClock, runReconcilers, setPermission, setReminder } from '../support/deviceFeatures';
 import { test } from '../support/fixtures';
 import { setDeviceLocale } from '../support/language';
 import { enableLargeText, SMALL_PHONE } from '../support/largeText';
+import { openVoiceEntry } from '../support/voiceEntry';
 
 const VOICE_ERROR_CHOICES = {
   'no-speech': 'Stay silent',

@@ -1,8 +1,9 @@
 import { SAMPLE_LISTS } from '../../dev/sampleData/sampleLists';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { blockWrites, chooseFile } from '../support/importExport';
 import { enableLargeText, SMALL_PHONE } from '../support/largeText';
-import { blockWrites, chooseFile, deleteRow, openSettingsRow, tapOption } from '../support/outline';
+import { deleteRow, openSettingsRow, tapOption } from '../support/screenActions';
 
 const CAMPING_OUTLINE = `# Camping weekend
 ## Gear

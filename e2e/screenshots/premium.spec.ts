@@ -11,7 +11,7 @@ import {
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import {
-  callStore,
+  callFakeBilling,
   createInvite,
   getAdBanner,
   launchSignedIn,
@@ -53,7 +53,7 @@ for (const theme of ['light', 'dark']) {
     await captureState(device, 'purchase-awaiting-approval', 'Waiting for approval');
 
     const stopFailing = await failRequests(device, '/entitlement/verify');
-    await callStore(device, 'approvePurchase');
+    await callFakeBilling(device, 'approvePurchase');
     await captureState(device, 'purchase-verification-delayed', 'Payment received');
     await stopFailing();
     await device.page.evaluate(async () =>

@@ -31,9 +31,7 @@ export class Device {
   }
 
   async restart() {
-    await this.page.evaluate(async () =>
-      (await window.stepwell.getRuntime()).taskStore.getState().flushWrites(),
-    );
+    await this.page.evaluate(async () => (await window.stepwell.getRuntime()).writer.flush());
     await this.page.reload();
   }
 
@@ -73,7 +71,7 @@ export class Device {
     await this.getButton(name).tap();
   }
 
-  /** Drills down from the current screen through `titles`. */
+  /** Opens the row of each of `titles` in turn, starting on the current screen. */
   async openLevel(...titles) {
     for (const title of titles) await this.getRow(title).tap();
   }

@@ -1,3 +1,4 @@
+const SWIPE_DISTANCE = 190;
 const STEP_DISTANCE = 20;
 const STEP_DURATION_MS = 10;
 const LONG_PRESS_DURATION_MS = 600;
@@ -23,7 +24,7 @@ export class Touch {
 
   async longPress(locator) {
     await this.press(locator);
-    // Holding still is the gesture itself.
+    // The delay is part of the gesture, not a wait for the app.
     await this.page.waitForTimeout(LONG_PRESS_DURATION_MS);
   }
 
@@ -53,11 +54,11 @@ export class Touch {
   }
 
   async swipeRight(locator) {
-    await this.swipe(locator, 190);
+    await this.swipe(locator, SWIPE_DISTANCE);
   }
 
   async swipeLeft(locator) {
-    await this.swipe(locator, -190);
+    await this.swipe(locator, -SWIPE_DISTANCE);
   }
 
   async drag(locator, deltaY) {

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-// The longest transition, and the margin after it. The Undo countdown never rests, so no condition can replace it.
+// The longest transition plus a margin. The Undo countdown animates continuously, so there is no idle state to await.
 const TRANSITION_DURATION_MS = 600;
 
 /** Writes screenshots/<name>.png, and fails on a serious accessibility violation. */

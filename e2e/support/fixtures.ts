@@ -21,11 +21,11 @@ export const test = base.extend({
       const page = await context.newPage();
       page.on('pageerror', (error) => consoleMessages.push(error.stack));
       page.on('console', (message) => {
-        const isProblem = ['error', 'warning'].includes(message.type());
+        const isErrorOrWarning = ['error', 'warning'].includes(message.type());
         const isExpected = [BROWSER_ONLY_MESSAGE, expectedConsoleMessage].some((pattern) =>
           pattern?.test(message.text()),
         );
-        if (isProblem && !isExpected) consoleMessages.push(message.text());
+        if (isErrorOrWarning && !isExpected) consoleMessages.push(message.text());
       });
       return new Device(page, await context.newCDPSession(page));
     });

@@ -4,8 +4,7 @@ export const getPaywall = ({ page }) => page.getByRole('dialog', { name: 'Stepwe
 
 export const getAdBanner = ({ page }) => page.getByRole('button', { name: /^Ad, / });
 
-/** Calls a method of the fake store. */
-export function callStore({ page }, method, argument) {
+export function callFakeBilling({ page }, method, argument) {
   return page.evaluate((call) => window.stepwell.services.billing[call.method](call.argument), {
     method,
     argument,

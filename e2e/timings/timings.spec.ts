@@ -8,7 +8,8 @@ import { getMedian } from '../../bench/app/timing';
 import { FORMATS, generateItems } from '../../bench/import/dataset';
 import { saveResults } from '../../bench/saveResults';
 import { expect, test } from '../support/fixtures';
-import { chooseFile, openSettingsRow } from '../support/outline';
+import { chooseFile } from '../support/importExport';
+import { openSettingsRow } from '../support/screenActions';
 
 const SAMPLE_COUNT = 3;
 

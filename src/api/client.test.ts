@@ -5,7 +5,7 @@ import {
   flushPromises,
   openDevice,
 } from '@test/accountDevice';
-import { createErrorResponse, dropConnection, withholdResponse } from '@test/fakeNetwork';
+import { createErrorResponse, dropConnection, simulateTimeout } from '@test/fakeNetwork';
 
 /** Returns a device whose first access token the route `GET /echo` refuses. It echoes any other. */
 async function createDeviceWithExpiredToken() {
@@ -40,7 +40,7 @@ test.each([
     Object.assign(createErrorResponse(502), { data: '<h1>Bad Gateway</h1>' }),
   ],
   [{ status: null, code: 'network' }, dropConnection],
-  [{ status: null, code: 'timeout' }, withholdResponse],
+  [{ status: null, code: 'timeout' }, simulateTimeout],
 ])('rejects with %j', async (expectedError, response) => {
   const { api, network } = await createSignedInDevice();
   network.setRoute('GET /echo', response);

@@ -8,7 +8,7 @@ function buildChange(entityId, fields, op = 'upsert') {
   return { entity: 'task', entityId, op, payload: { updatedAt: UPDATED_AT, ...fields } };
 }
 
-test('stamps an edit after the value that its author saw, even on a slow clock', () => {
+test('returns 1 ms after the previous timestamp when the clock is behind it', () => {
   expect(getNextTimestamp(new Date(2020, 0), '2025-06-01T00:00:00.123456Z')).toBe('2025-06-01T00:00:00.124Z');
 });
 

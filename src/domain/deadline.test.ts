@@ -31,7 +31,7 @@ test('makes an all-day task overdue only after its local day', () => {
   expect(isOverdue(JULY_20, new Date(2025, 6, 21))).toBe(true);
 });
 
-test('never calls a done task overdue', () => {
+test('never reports a done task as overdue', () => {
   expect(isOverdue({ ...JULY_20, done: true }, new Date(2026, 0))).toBe(false);
 });
 

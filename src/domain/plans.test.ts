@@ -14,7 +14,7 @@ test.each([
   expect(getSavingPercent(plans[0], plans)).toBe(expectedPercent);
 });
 
-test('claims no saving without a monthly plan', () => {
+test('returns 0 without a monthly plan', () => {
   const plan = { period: 'yearly', price: 19.99 };
 
   expect(getSavingPercent(plan, [plan])).toBe(0);

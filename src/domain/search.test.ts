@@ -1,13 +1,9 @@
-import { buildTree } from '@test/factories';
+import { buildNumberedTasks, buildTree } from '@test/factories';
 
 import { findMatchRanges, searchTree } from './search';
 
 function findIds(literal, query) {
   return searchTree(buildTree(literal), query).results.map((result) => result.node.id);
-}
-
-function buildTasks(count, fields) {
-  return Object.fromEntries(Array.from({ length: count }, (_, index) => [`Task ${index}`, { $: fields }]));
 }
 
 test.each([
@@ -77,7 +73,7 @@ test('leaves out deleted subtrees and lists', () => {
 });
 
 test('applies the cap after ranking', () => {
-  const tree = buildTree({ Home: { ...buildTasks(300, { notes: 'paint' }), Paint: {} } });
+  const tree = buildTree({ Home: { ...buildNumberedTasks(300, { notes: 'paint' }), Paint: {} } });
 
   const { results, isCapped } = searchTree(tree, 'paint');
 
@@ -87,7 +83,7 @@ test('applies the cap after ranking', () => {
 });
 
 test('does not report exactly 200 matches as capped', () => {
-  expect(searchTree(buildTree({ Home: buildTasks(200, {}) }), 'task').isCapped).toBe(false);
+  expect(searchTree(buildTree({ Home: buildNumberedTasks(200) }), 'task').isCapped).toBe(false);
 });
 
 test.each([

@@ -33,12 +33,18 @@ test('creates an event only for the linked task, on its all-day date', async () 
   expect(deviceCalendar.getEvents()).toEqual([EVENT]);
 });
 
-test('writes nothing after a second save or a restart', async () => {
+test.each([
+  [
+    'enabling the link again',
+    (device) => device.calendarLinkStore.getState().updateLink('Paint', { enabled: true }),
+  ],
+  ['a restart', (device) => device.restart()],
+])('writes nothing after %s', async (_, runAction) => {
   const device = await startLinkedDevice();
   const saveEvent = jest.spyOn(device.deviceCalendar, 'saveEvent');
 
-  device.calendarLinkStore.getState().updateLink('Paint', { enabled: true });
-  await device.restart();
+  await runAction(device);
+  await waitForReconcile();
 
   expect(saveEvent).not.toHaveBeenCalled();
 });
@@ -121,14 +127,23 @@ test('turns calendar sync off when the permission is revoked', async () => {
   expect(device.settingsStore.getState().deviceSettings.calendarSyncOn).toBe(false);
 });
 
-test('reports a failed write and retries it on foreground', async () => {
-  const device = await startLinkedDevice();
-  jest.spyOn(device.deviceCalendar, 'saveEvent').mockRejectedValueOnce(new Error('Provider failure'));
-  await device.applyEdit(updateTask, { taskId: 'Paint', title: 'Paint twice' });
-  expect(device.snackbarStore.getState().entries[0].message).toMatch(/calendar couldn’t be updated/);
+describe('a failed write', () => {
+  let device;
 
-  device.appState.setForeground(true);
-  await waitForReconcile();
+  beforeEach(async () => {
+    device = await startLinkedDevice();
+    jest.spyOn(device.deviceCalendar, 'saveEvent').mockRejectedValueOnce(new Error('Provider failure'));
+    await device.applyEdit(updateTask, { taskId: 'Paint', title: 'Paint twice' });
+  });
 
-  expect(device.deviceCalendar.getEvents()[0].title).toBe('Paint twice');
+  test('is reported', () => {
+    expect(device.snackbarStore.getState().entries[0].message).toMatch(/calendar couldn’t be updated/);
+  });
+
+  test('is retried on foreground', async () => {
+    device.appState.setForeground(true);
+    await waitForReconcile();
+
+    expect(device.deviceCalendar.getEvents()[0].title).toBe('Paint twice');
+  });
 });

@@ -29,12 +29,18 @@ test('shows the 4 next open tasks by deadline, then by priority', async () => {
   ]);
 });
 
-test('gives a row the link of its task and the color of its list', async () => {
+test('gives a row the link of its task', async () => {
   const device = await startDevice(TREE);
 
-  expect(getRows(device)[0]).toMatchObject({
-    url: 'stepwell://task/Overdue',
-    dotColor: { light: PALETTES.light.rose.main, dark: PALETTES.dark.rose.main },
+  expect(getRows(device)[0].url).toBe('stepwell://task/Overdue');
+});
+
+test('gives a row the color of its list', async () => {
+  const device = await startDevice(TREE);
+
+  expect(getRows(device)[0].dotColor).toEqual({
+    light: PALETTES.light.rose.main,
+    dark: PALETTES.dark.rose.main,
   });
 });
 

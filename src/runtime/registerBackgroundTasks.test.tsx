@@ -1,5 +1,6 @@
 import { seedTree } from '@test/factories';
 import { createTestServices } from '@test/renderApp';
+import { connectStorageServices } from '@test/storage';
 
 import { registerBackgroundTasks } from './registerBackgroundTasks';
 
@@ -14,9 +15,8 @@ async function startHeadlessProcess(settings = {}) {
   await writer.flush();
 
   jest.useFakeTimers({ now: new Date(2027, 11, 15) });
-  const { database, keyValueStorage } = storage.connect();
   services.notifications.setPermission('granted');
-  registerBackgroundTasks({ ...services, keyValueStorage, openDatabase: async () => database });
+  registerBackgroundTasks({ ...services, ...connectStorageServices(storage) });
   return { services, storage };
 }
 

@@ -73,20 +73,27 @@ test('reads the latest transactions without the sync that asks the user to sign 
   expect(syncTransactions).not.toHaveBeenCalled();
 });
 
-test('delivers unfinished and later transactions to a subscriber', async () => {
-  const addListener = jest.fn();
+test('delivers the unfinished transactions to a new subscriber', async () => {
   const unfinishedTransactions = Promise.resolve([NATIVE_TRANSACTION]);
+  const billing = createMockedBilling({
+    addListener: jest.fn(),
+    getUnfinishedTransactions: () => unfinishedTransactions,
+  });
   const listener = jest.fn();
-  createMockedBilling({ addListener, getUnfinishedTransactions: () => unfinishedTransactions }).subscribe(
-    listener,
-  );
 
+  billing.subscribe(listener);
   await unfinishedTransactions;
+
+  expect(listener.mock.calls).toEqual([[TRANSACTION]]);
+});
+
+test('delivers a transaction from outside the app without an account id', () => {
+  const addListener = jest.fn();
+  const listener = jest.fn();
+  createMockedBilling({ addListener, getUnfinishedTransactions: async () => [] }).subscribe(listener);
+
   const [, emitTransaction] = addListener.mock.lastCall;
   emitTransaction({ id: '2000002', jws: 'offer-code' });
 
-  expect(listener.mock.calls).toEqual([
-    [TRANSACTION],
-    [{ id: '2000002', receipt: 'offer-code', accountId: null }],
-  ]);
+  expect(listener.mock.calls).toEqual([[{ id: '2000002', receipt: 'offer-code', accountId: null }]]);
 });

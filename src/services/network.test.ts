@@ -35,13 +35,19 @@ test('ignores an initial connectivity that arrives after a change', async () => 
   expect(listener.mock.calls).toEqual([[true]]);
 });
 
-test('a socket forwards messages and the close code', () => {
+test('a socket forwards messages', () => {
   const { nativeSocket, listeners } = openSocket();
 
   nativeSocket.onmessage({ data: '{}' });
-  nativeSocket.onclose({ code: 4401 });
 
   expect(listeners.onMessage).toHaveBeenCalledWith('{}');
+});
+
+test('a socket forwards the close code', () => {
+  const { nativeSocket, listeners } = openSocket();
+
+  nativeSocket.onclose({ code: 4401 });
+
   expect(listeners.onClose).toHaveBeenCalledWith(4401);
 });
 

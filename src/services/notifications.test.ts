@@ -24,6 +24,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
 }));
 
+const LABELS = { channelName: 'Erinnerungen', completeAction: 'Erledigen' };
 const isAndroid = Platform.OS === 'android';
 const buildResponse = (actionIdentifier) => ({
   actionIdentifier,
@@ -46,12 +47,17 @@ test('schedules a date trigger under the task id', async () => {
   });
 });
 
-test('creates the Complete action, and on Android the channel', async () => {
-  await createNotifications().setLabels({ channelName: 'Erinnerungen', completeAction: 'Erledigen' });
+test('creates the Complete action, which opens the app on iOS only', async () => {
+  await createNotifications().setLabels(LABELS);
 
   expect(Expo.setNotificationCategoryAsync).toHaveBeenCalledWith('reminder', [
     { identifier: 'complete', buttonTitle: 'Erledigen', options: { opensAppToForeground: !isAndroid } },
   ]);
+});
+
+test('creates the channel on Android only', async () => {
+  await createNotifications().setLabels(LABELS);
+
   expect(Expo.setNotificationChannelAsync.mock.calls).toEqual(
     isAndroid ? [['reminders', { name: 'Erinnerungen', importance: 6 }]] : [],
   );

@@ -125,10 +125,15 @@ if (Platform.OS === 'android') {
     ]);
   });
 
-  test('draws the empty state in the dark scheme', async () => {
+  test('draws the empty state', async () => {
     await drawContent(buildContent([]));
 
     expect(collectValues(getDrawnWidget().dark, 'text')).toEqual(['Up next', 'All done']);
+  });
+
+  test('uses the dark background in the dark scheme', async () => {
+    await drawContent(buildContent([]));
+
     expect(getDrawnWidget().dark.props.backgroundColor).toBe(COLOR.dark);
   });
 

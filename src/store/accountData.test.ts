@@ -1,6 +1,6 @@
 import { sortListIds } from '@/domain/listOrder';
 import { getNodeTitle } from '@/domain/tree/nodes';
-import { buildList, buildMembership, buildPullPage, seedTree } from '@test/factories';
+import { buildList, buildMembership, buildNumberedTasks, buildPullPage, seedTree } from '@test/factories';
 import { createTestStorage } from '@test/storage';
 
 import { OLDEST_TIMESTAMP } from './settingsStore';
@@ -71,8 +71,7 @@ describe('mergeIntoAccount', () => {
   });
 
   test('reports progress for a large profile', async () => {
-    const tasks = Array.from({ length: 3000 }, (_, index) => [`Task ${index}`, {}]);
-    seedTree(stores.taskStore, { Large: Object.fromEntries(tasks) });
+    seedTree(stores.taskStore, { Large: buildNumberedTasks(3000) });
     const fractions = [];
 
     await stores.syncStorage.mergeIntoAccount('user', (fraction) => fractions.push(fraction));

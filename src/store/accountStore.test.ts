@@ -7,8 +7,8 @@ import {
   getPushedTitles,
   openDevice,
 } from '@test/accountDevice';
-import { seedTree } from '@test/factories';
-import { createErrorResponse, dropConnection, expireSession, withholdResponse } from '@test/fakeNetwork';
+import { buildNumberedTasks, seedTree } from '@test/factories';
+import { createErrorResponse, dropConnection, expireSession, simulateTimeout } from '@test/fakeNetwork';
 
 describe('signIn', () => {
   test('uploads the local lists', async () => {
@@ -25,8 +25,7 @@ describe('signIn', () => {
     [3000, [null, 0.5, 1]],
   ])('with %i local tasks reports the merge progress %j', async (taskCount, expectedFractions) => {
     const { accountStore, taskStore } = await createLocalDevice();
-    const tasks = Array.from({ length: taskCount }, (_, index) => [`Task ${index}`, {}]);
-    seedTree(taskStore, { Home: Object.fromEntries(tasks) });
+    seedTree(taskStore, { Home: buildNumberedTasks(taskCount) });
     const fractions = new Set();
     accountStore.subscribe(
       ({ signInProgress }) => signInProgress && fractions.add(signInProgress.mergedFraction),
@@ -41,7 +40,7 @@ describe('signIn', () => {
     ['refused', createErrorResponse(401, 'invalid_token')],
     ['unavailable', createErrorResponse(503, 'provider_unavailable')],
     ['offline', dropConnection],
-    ['timeout', withholdResponse],
+    ['timeout', simulateTimeout],
   ])('keeps the local profile when it ends with "%s"', async (expectedOutcome, response) => {
     const { accountStore, network, syncStorage } = await createLocalDevice();
     network.setRoute('POST /auth/google', response);
@@ -64,7 +63,7 @@ describe('signIn', () => {
     expect(await outcome).toBe('signedIn');
   });
 
-  test('runs once after a double tap', async () => {
+  test('sends one request for two concurrent calls', async () => {
     const { accountStore, network } = await createLocalDevice();
     const { signIn } = accountStore.getState();
 

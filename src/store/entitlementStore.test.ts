@@ -1,5 +1,6 @@
 import { flushPromises } from '@test/accountDevice';
-import { buildEntitlement, NO_ENTITLEMENT } from '@test/premium';
+import { NO_ENTITLEMENT } from '@test/defaultRoutes';
+import { buildEntitlement } from '@test/premium';
 import { startPremiumDevice } from '@test/premiumDevice';
 
 test('keeps Premium across an offline restart', async () => {

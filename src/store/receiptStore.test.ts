@@ -1,5 +1,5 @@
 import { deferRoute, flushPromises } from '@test/accountDevice';
-import { createErrorResponse, withholdResponse } from '@test/fakeNetwork';
+import { createErrorResponse, simulateTimeout } from '@test/fakeNetwork';
 import { buildEntitlement, VERIFY_ROUTE } from '@test/premium';
 import { startPremiumDevice } from '@test/premiumDevice';
 
@@ -37,10 +37,16 @@ test('leaves the transaction unfinished until the server answers', async () => {
 
 test('retries after 2, 4 and 8 seconds', async () => {
   const device = await purchaseDuringServerFailure();
+  const requestTimesMs = [Date.now()];
+  device.network.setRoute(VERIFY_ROUTE, () => {
+    requestTimesMs.push(Date.now());
+    return createErrorResponse(500);
+  });
 
   await jest.advanceTimersByTimeAsync(14_000);
 
-  expect(device.network.getRequests(VERIFY_ROUTE)).toHaveLength(4);
+  const delaysMs = requestTimesMs.slice(1).map((timeMs, index) => timeMs - requestTimesMs[index]);
+  expect(delaysMs).toEqual([2_000, 4_000, 8_000]);
 });
 
 test('starts no retry while the previous one is in flight', async () => {
@@ -74,9 +80,9 @@ test('does not retry a receipt that the server has rejected', async () => {
   expect(device.network.getRequests(VERIFY_ROUTE)).toHaveLength(1);
 });
 
-test('sends the stored receipt after a kill during verification, without help from the store', async () => {
+test('sends the stored receipt after a kill during verification, if the store does not deliver it', async () => {
   const device = await startPremiumDevice();
-  device.network.setRoute(VERIFY_ROUTE, withholdResponse);
+  device.network.setRoute(VERIFY_ROUTE, simulateTimeout);
   void device.purchasePlan();
   await flushPromises();
   device.billing.setStoreAccount({ subscription: null });

@@ -1,7 +1,7 @@
 import { TEST_USER } from '@test/account';
 import { createErrorResponse } from '@test/fakeNetwork';
-import { buildListRemovalPull, buildSharedListPull } from '@test/premium';
 import { startPremiumDevice } from '@test/premiumDevice';
+import { buildListRemovalPull, buildSharedListPull } from '@test/sharing';
 
 const getRemovedTitle = ({ removedListStore }) => removedListStore.getState().removedList?.title;
 const removeList = ({ syncStorage }) => syncStorage.applyPullPage(buildListRemovalPull('Trip'));

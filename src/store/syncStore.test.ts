@@ -1,9 +1,9 @@
 import { createLocalDevice, createSignedInDevice, openDevice } from '@test/accountDevice';
-import { createErrorResponse, dropConnection, withholdResponse } from '@test/fakeNetwork';
+import { createErrorResponse, dropConnection, simulateTimeout } from '@test/fakeNetwork';
 
 test.each([
   ['a network error', true, dropConnection],
-  ['a timeout', true, withholdResponse],
+  ['a timeout', true, simulateTimeout],
   ['a 500', true, createErrorResponse(500)],
   ['a 429', false, createErrorResponse(429)],
 ])('after %s, isOffline is %s', async (_, isOffline, response) => {

@@ -18,21 +18,21 @@ function assertForRandomEdits({ afterStep = () => {}, afterRun = () => {} }) {
   const property = fc.asyncProperty(stepsArbitrary, fc.boolean(), async (steps, hasAccount) => {
     const storage = await createTestStorage();
     let idCount = 0;
-    const { taskStore, syncStorage } = await storage.openStores({
+    const { taskStore, syncStorage, writer } = await storage.openStores({
       createId: () => `id${idCount++}`,
       getNow: () => new Date(2099, 0),
     });
     if (hasAccount) await syncStorage.mergeIntoAccount('user');
     seedTree(taskStore, { Home: { A: { B: { C: {} }, D: {} }, E: {} }, Work: { F: { G: {} } } });
 
-    const { tree, commitEdit, flushWrites } = taskStore.getState();
+    const { tree, commitEdit } = taskStore.getState();
     const committedEdits = [];
     for (const step of steps) {
       if ('undoIndex' in step) committedEdits[step.undoIndex % committedEdits.length]?.undo();
       else committedEdits.push(commitEdit(createEditFromStep(step)));
       afterStep(tree);
     }
-    await flushWrites();
+    await writer.flush();
     await afterRun(tree, storage);
   });
   return fc.assert(property, { seed: 1, numRuns: 60 });

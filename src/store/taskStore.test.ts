@@ -19,7 +19,7 @@ const getState = () => stores.taskStore.getState();
 async function restartApp({ daysLater = 0 } = {}) {
   stores.writer.close();
   stores = await storage.openStores({ getNow: () => addDays(new Date(), daysLater) });
-  await getState().flushWrites();
+  await stores.writer.flush();
 }
 
 beforeEach(async () => {
@@ -30,16 +30,21 @@ beforeEach(async () => {
 describe('with a local profile', () => {
   beforeEach(async () => {
     seedTree(stores.taskStore, HOME);
-    await getState().flushWrites();
+    await stores.writer.flush();
   });
 
-  test('applies an edit at once and notifies subscribers once', () => {
+  test('applies an edit synchronously', () => {
+    getState().commitEdit(completeAll);
+
+    expect(getState().tree.getNode('Home').progress).toBe(1);
+  });
+
+  test('notifies subscribers once for an edit of several tasks', () => {
     const listener = jest.fn();
     stores.taskStore.subscribe(listener);
 
     getState().commitEdit(completeAll);
 
-    expect(getState().tree.getNode('Home').progress).toBe(1);
     expect(listener).toHaveBeenCalledTimes(1);
   });
 
@@ -61,7 +66,7 @@ describe('with a local profile', () => {
     const drafts = Array.from({ length: 5000 }, () => ({ title: 'Imported' }));
 
     getState().commitEdit((context) => createSubtrees(context, { parentNodeId: 'Home', drafts }));
-    await expect(getState().flushWrites()).rejects.toThrow('database or disk is full');
+    await expect(stores.writer.flush()).rejects.toThrow('database or disk is full');
     await restartApp();
 
     expect(getState().tree.getDescendantIds('Home')).toEqual(['Paint', 'Sand', 'Prime']);
@@ -72,7 +77,7 @@ describe('with a local profile', () => {
     [30, 0],
   ])('%i days after a delete, stores %i rows of the subtree', async (daysLater, expectedCount) => {
     getState().commitEdit(deletePaint);
-    await getState().flushWrites();
+    await stores.writer.flush();
 
     await restartApp({ daysLater });
 
@@ -119,7 +124,7 @@ describe('with an account', () => {
     ['500 emoji', '😀'.repeat(500), '😀'.repeat(500)],
   ])('stores and queues a title with %s', async (_name, title, expected) => {
     getState().commitEdit((context) => createTask(context, { parentNodeId: 'Sand', title }));
-    await getState().flushWrites();
+    await stores.writer.flush();
 
     await restartApp();
 
@@ -129,7 +134,7 @@ describe('with an account', () => {
 
   test('leaves the purge to the server', async () => {
     getState().commitEdit(deletePaint);
-    await getState().flushWrites();
+    await stores.writer.flush();
 
     await restartApp({ daysLater: 40 });
 

@@ -41,8 +41,6 @@ export interface TaskState {
   commitEdit: (edit: Edit) => CommittedEdit;
   /** Applies `changes` in memory at once, then queues and stores them. */
   commitChanges: (changes: readonly Change[]) => void;
-  /** Resolves when all edits are stored, and rejects if a write fails. */
-  flushWrites: () => Promise<void>;
   /** Retries failed writes now. The outcome is in `hasWriteFailure`. */
   retryWrites: () => Promise<void>;
   /** Removes what a local profile deleted 30 days ago. An account's rows are purged by the server. */
@@ -132,7 +130,6 @@ export function createTaskStore({
         );
       },
 
-      flushWrites: writer.flush,
       retryWrites: () => writer.flush().catch(() => undefined),
 
       purgeExpiredRows() {

@@ -7,15 +7,14 @@ import {
   openDevice,
 } from '@test/accountDevice';
 import { buildPullResponse, createPushRoute } from '@test/defaultRoutes';
-import { buildList, buildTask, seedTree } from '@test/factories';
+import { buildList, buildNumberedTasks, buildTask, seedTree } from '@test/factories';
 import { dropConnection } from '@test/fakeNetwork';
 
 const syncNow = ({ syncStore }) => syncStore.getState().syncNow();
 
 test('pushes until the queue is empty, then pulls', async () => {
   const device = await createSignedInDevice();
-  const tasks = Object.fromEntries(Array.from({ length: 600 }, (_, index) => [`Task ${index}`, {}]));
-  seedTree(device.taskStore, { Home: tasks });
+  seedTree(device.taskStore, { Home: buildNumberedTasks(600) });
   device.network.clearRequests();
 
   await syncNow(device);
@@ -61,7 +60,7 @@ test('a rejected change leaves the queue and is reported', async () => {
   ]);
 });
 
-test('the tree is whole when a child arrives a page before its parent', async () => {
+test('links a child that arrives a page before its parent', async () => {
   const device = await createSignedInDevice();
   const cursor = { since: '2027-02-01T00:00:00.123456Z', afterId: 'child' };
   device.network.setRoute('GET /sync/pull', ({ params }) =>

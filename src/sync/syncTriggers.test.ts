@@ -1,6 +1,6 @@
 import { createSyncingDevice, flushPromises, getPushedTitles } from '@test/accountDevice';
 import { seedTree } from '@test/factories';
-import { createErrorResponse, withholdResponse } from '@test/fakeNetwork';
+import { createErrorResponse, simulateTimeout } from '@test/fakeNetwork';
 
 /** Leaves one change queued behind a push that got `response`. The server then works again. */
 async function failOnePush({ network, taskStore }, response) {
@@ -32,7 +32,7 @@ test('entering the foreground syncs without waiting for the backoff', async () =
 
 test('reconnecting syncs without waiting for a request on the lost connection', async () => {
   const device = await createSyncingDevice();
-  await failOnePush(device, withholdResponse);
+  await failOnePush(device, simulateTimeout);
 
   device.network.setConnected(false);
   device.network.setConnected(true);

@@ -16,7 +16,7 @@ test('keeps the order of lists that are created in the same millisecond', () => 
   expect(tree.getListIds().map((id) => tree.getList(id).title)).toEqual(['Home', 'A', 'B', 'C', 'D']);
 });
 
-test('carries only the list fields that changed', () => {
+test('the payload has only the list fields that changed', () => {
   const edit = (context) => updateList(context, { listId: 'Home', title: 'Home', color: 'rose' });
 
   const { changes } = applyEdit(buildTree({ Home: {} }), edit);

@@ -17,13 +17,13 @@ describe('validateMove', () => {
     ['owner', 'Private', null],
     ['editor', 'Private', 'move_forbidden'],
     ['editor', 'Sibling', null],
-  ])('answers a move of A by the %s to %s with %s', (accountId, parentNodeId, expected) => {
+  ])('for a move of A by the %s to %s, returns %s', (accountId, parentNodeId, expected) => {
     expect(validateMove({ tree, accountId }, { taskId: 'A', parentNodeId })).toBe(expected);
   });
 });
 
 describe('moveTask', () => {
-  test('carries only the list, the parent and a last sort key', () => {
+  test('the payload has only the list, the parent and a last sort key', () => {
     const tree = buildTree({ Home: { Paint: { Sand: {} } }, Work: { Office: { Desk: {} } } });
 
     const { changes } = applyEdit(tree, (context) =>

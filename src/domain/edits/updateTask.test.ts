@@ -12,7 +12,7 @@ function getPayloads(details) {
   );
 }
 
-test('carries only the fields that changed', () => {
+test('the payload has only the fields that changed', () => {
   expect(getPayloads({ title: 'Paint ', notes: '', priority: 'high' })).toEqual([
     { priority: 'high', updatedAt: EDIT_TIME },
   ]);
@@ -22,7 +22,7 @@ test('changes nothing for the same deadline in another format', () => {
   expect(getPayloads({ deadline: '2025-07-20T00:00:00.000Z', allDay: true })).toEqual([]);
 });
 
-test('carries the deadline together with a changed allDay', () => {
+test('the payload has the deadline together with a changed allDay', () => {
   expect(getPayloads({ allDay: false })).toEqual([
     { deadline: DEADLINE, allDay: false, updatedAt: EDIT_TIME },
   ]);

@@ -27,7 +27,7 @@ test('applies a UTC offset', () => {
 });
 
 test.each(['01/02/2027', '2027-02-30', '1999-12-31', 'Jul 20', 'every day'])(
-  'does not guess at "%s"',
+  'returns null for "%s"',
   (text) => {
     expect(parseDeadlineText(text)).toBeNull();
   },

@@ -48,6 +48,7 @@ test.each([
 });
 
 test('turns arbitrary text into valid tasks or an OutlineError', () => {
+  expect.hasAssertions();
   const syntax =
     '\n|\r|\t| |- |# |> |[x] |---|```|\\|"|,|;|due:|2027-07-20|task,|note,|<outline text="|"/>|">|</outline>|&#0;|&lt;b&gt;';
   const token = fc.oneof(

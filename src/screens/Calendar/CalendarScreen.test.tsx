@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { t } from 'i18next';
 
-import { createErrorResponse, withholdResponse } from '@test/fakeNetwork';
+import { createErrorResponse, simulateTimeout } from '@test/fakeNetwork';
 import { finishTransitions, press, renderApp } from '@test/renderApp';
 import { getTaskTitles, openLevel, swipeRow } from '@test/rows';
 
@@ -102,7 +102,7 @@ test('Today returns from another month', async () => {
 });
 
 test('shows the tasks while the holidays load', async () => {
-  await renderCalendar({ response: withholdResponse });
+  await renderCalendar({ response: simulateTimeout });
 
   expect(screen.getByText('Loading holidays…')).toBeOnTheScreen();
   expect(getTaskTitles()).toEqual(['Pack']);

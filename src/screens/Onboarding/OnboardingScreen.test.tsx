@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildPullResponse } from '@test/defaultRoutes';
 import { buildList } from '@test/factories';
-import { createErrorResponse, dropConnection, withholdResponse } from '@test/fakeNetwork';
+import { createErrorResponse, dropConnection, simulateTimeout } from '@test/fakeNetwork';
 import { advanceTime, press, renderApp } from '@test/renderApp';
 import { queryRow } from '@test/rows';
 
@@ -35,7 +35,7 @@ test.each(['Apple', 'Google'])(
 
 test('a slow first sync can be skipped', async () => {
   const { services } = await renderOnboarding();
-  services.network.setRoute('GET /sync/pull', withholdResponse);
+  services.network.setRoute('GET /sync/pull', simulateTimeout);
   await press('Continue with Google');
   expect(screen.getByText('Getting your lists…')).toBeOnTheScreen();
 
@@ -69,7 +69,7 @@ test.each([
 
 test('a sign-in shows progress until it times out after 15 s', async () => {
   const { services } = await renderOnboarding();
-  services.network.setRoute('POST /auth/google', withholdResponse);
+  services.network.setRoute('POST /auth/google', simulateTimeout);
   await press('Continue with Google');
   await advanceTime(14_000);
   expect(screen.getByRole('button', { name: 'Signing in…' })).toBeBusy();

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { signInTestUser } from '@test/account';
-import { withholdResponse } from '@test/fakeNetwork';
+import { simulateTimeout } from '@test/fakeNetwork';
 import { AD, openPaywall, renderSignedIn, SUBSCRIBE } from '@test/paywall';
 import { buildEntitlement, setEntitlementRoutes } from '@test/premium';
 import { press, renderApp } from '@test/renderApp';
@@ -63,7 +63,7 @@ describe('the plans', () => {
 
   test('cannot be bought while they load', async () => {
     const { services } = await renderSignedIn();
-    jest.spyOn(services.billing, 'getPlans').mockImplementation(withholdResponse);
+    jest.spyOn(services.billing, 'getPlans').mockImplementation(simulateTimeout);
     await press(AD);
     expect(screen.getByLabelText('Loading plans')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();

@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { signInTestUser } from '@test/account';
 import { createErrorResponse } from '@test/fakeNetwork';
 import { SUBSCRIBE } from '@test/paywall';
-import { buildSharedListPull, setEntitlementRoutes } from '@test/premium';
+import { setEntitlementRoutes } from '@test/premium';
 import { enterText, press, renderApp } from '@test/renderApp';
+import { buildSharedListPull } from '@test/sharing';
 
 const INVITE_ROUTE = 'POST /lists/:id/invites';
 const JOIN_ROUTE = 'POST /invites/join';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { deferRoute } from '@test/accountDevice';
-import { createErrorResponse, expireSession, withholdResponse } from '@test/fakeNetwork';
+import { createErrorResponse, expireSession, simulateTimeout } from '@test/fakeNetwork';
 import { AD, openPaywall, SUBSCRIBE } from '@test/paywall';
 import { buildEntitlement, setEntitlementRoutes, VERIFY_ROUTE } from '@test/premium';
 import { finishTransitions, press, renderApp } from '@test/renderApp';
@@ -23,7 +23,7 @@ test('continues after a local user has signed in', async () => {
 
 test('offers no "Not now" once the sign-in is running', async () => {
   await renderApp({
-    prepareServices: ({ network }) => network.setRoute('POST /auth/google', withholdResponse),
+    prepareServices: ({ network }) => network.setRoute('POST /auth/google', simulateTimeout),
   });
   await press(AD);
   await press(SUBSCRIBE);
@@ -33,7 +33,7 @@ test('offers no "Not now" once the sign-in is running', async () => {
 
 test('opens the store once for a double tap', async () => {
   const { showPrompt } = await openPaywall();
-  showPrompt.mockImplementation(withholdResponse);
+  showPrompt.mockImplementation(simulateTimeout);
   const button = screen.getByRole('button', { name: SUBSCRIBE });
   fireEvent.press(button);
   fireEvent.press(button);
@@ -55,7 +55,7 @@ test.each([
 });
 
 test.each([
-  ['Confirming your purchase', withholdResponse],
+  ['Confirming your purchase', simulateTimeout],
   ['Payment received', createErrorResponse(500)],
 ])('reopens on "%s", not on the plans, until the server answers', async (expectedText, response) => {
   const { services } = await openPaywall();

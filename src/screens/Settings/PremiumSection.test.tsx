@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createErrorResponse, withholdResponse } from '@test/fakeNetwork';
+import { createErrorResponse, simulateTimeout } from '@test/fakeNetwork';
 import { renderSignedIn } from '@test/paywall';
 import { buildEntitlement, setEntitlementRoutes, VERIFY_ROUTE } from '@test/premium';
 import { press, renderApp } from '@test/renderApp';
@@ -70,7 +70,7 @@ test('tells a subscriber that a failed restore has not removed Premium', async (
 
 test('returns to a restore that is still running', async () => {
   const { showPrompt } = await openSettings();
-  showPrompt.mockImplementation(withholdResponse);
+  showPrompt.mockImplementation(simulateTimeout);
   await press('Restore purchases');
   await press('Close');
 

@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { signInTestUser } from '@test/account';
 import { createErrorResponse, dropConnection } from '@test/fakeNetwork';
-import { buildListRemovalPull, buildSharedListPull } from '@test/premium';
 import { enterText, finishTransitions, press, renderApp } from '@test/renderApp';
+import { buildListRemovalPull, buildSharedListPull } from '@test/sharing';
 
 const INVITE = { code: 'K7QM4XPD', expiresAt: new Date(2027, 11, 22, 12).toISOString() };
 const INVITE_ROUTE = 'GET /lists/:id/invites/current';
