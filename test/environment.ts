@@ -1,4 +1,4 @@
-import { createMemoryStorage } from '../dev/fakes/createMemoryStorage';
+import { createMemoryStorage } from './createMemoryStorage';
 
 export const TEST_CONFIG = {
   apiUrl: 'https://api.stepwell.example',

@@ -1,10 +1,10 @@
 import i18next, { t } from 'i18next';
 
 import ar from '@/i18n/locales/ar.json';
+import { createMemoryStorage } from '@test/createMemoryStorage';
 import { createTestStorage } from '@test/storage';
 
 import { bindLanguage } from './bindLanguage';
-import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage';
 import { createFakeDeviceLocale } from '../../dev/fakes/deviceLocale';
 
 async function startDevice(preferences) {

@@ -2,8 +2,8 @@ import axios from 'axios';
 import { randomUUID } from 'node:crypto';
 
 import { openAccountStores } from '@/runtime/accountStores';
+import { createMemoryStorage } from '@test/createMemoryStorage';
 
-import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage';
 import { createFakeIdentity } from '../../dev/fakes/identity';
 import { createFakeSecureStorage } from '../../dev/fakes/secureStorage';
 import { dropConnection } from '../fakeNetwork';

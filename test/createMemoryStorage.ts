@@ -1,4 +1,4 @@
-import type { FakeEnvironment } from './types';
+import type { FakeEnvironment } from '../dev/fakes/types';
 
 export function createMemoryStorage(): FakeEnvironment['systemStorage'] {
   const valuesByKey = new Map<string, string>();
