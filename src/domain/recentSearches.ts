@@ -1,4 +1,4 @@
-import { normalizeSearchText } from './normalizeSearchText';
+import { normalizeSearchText } from './search';
 
 const MAX_RECENT_SEARCH_COUNT = 8;
 

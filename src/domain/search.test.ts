@@ -64,6 +64,12 @@ test('puts lists and upper levels first, and siblings in display order', () => {
   expect(findIds({ Painting }, 'paint')).toEqual(['Painting', 'Paint A', 'Paint B', 'Paint C']);
 });
 
+test('orders the tasks of different parents as those parents are ordered', () => {
+  const Thesis = { Zoology: { 'Section 1': {} }, Botany: { 'Section 2': {} } };
+
+  expect(findIds({ Thesis }, 'section')).toEqual(['Section 1', 'Section 2']);
+});
+
 test('leaves out deleted subtrees and lists', () => {
   const deleted = { deleted: true };
 

@@ -2,7 +2,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { normalizeSearchText } from '@/domain/normalizeSearchText';
+import { normalizeSearchText } from '@/domain/search';
 import { joinPhrases } from '@/i18n/joinPhrases';
 import { spacing, useTheme } from '@/theme';
 

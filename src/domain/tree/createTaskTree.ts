@@ -6,6 +6,7 @@ import { createDeadlineIndex } from './deadlineIndex';
 import { type Entry, type EntryLocation, getDescendantTasks } from './entry';
 import { createEntryGraph } from './entryGraph';
 import { findNextOpenTasks } from './nextOpenTasks';
+import { compareSortKeys } from './rank';
 import { readListNode, readNode, readTaskNode } from './readNode';
 import type { MutableTaskTree, RowUpdate, TreeNode } from './types';
 
@@ -116,6 +117,19 @@ export function createTaskTree(initialRows: Rows = { lists: [], tasks: [] }): Mu
           if (!visit(entry.row, entry.searchTitle.includes(term) ? 'title' : 'notes')) return;
         }
       }
+    },
+
+    compareWithinLevel(firstId, secondId) {
+      let first = getEntry(firstId);
+      let second = getEntry(secondId);
+      while (first?.kind === 'task' && second?.kind === 'task') {
+        if (first.parent === second.parent) return compareSortKeys(first.row, second.row);
+        first = first.parent ?? undefined;
+        second = second.parent ?? undefined;
+      }
+      return first?.kind === 'list' && second?.kind === 'list'
+        ? compareCreationTimes(first.row, second.row)
+        : 0;
     },
 
     getAncestors(id) {

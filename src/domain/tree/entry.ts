@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@/domain/normalizeSearchText';
+import { normalizeSearchText } from '@/domain/search';
 import type { Task, TaskList } from '@/domain/types';
 
 import { getRank } from './rank';

@@ -60,6 +60,8 @@ export interface TaskTree extends RowSource {
   getListId(id: string): string | undefined;
   /** The number of ancestors: 0 for a list, 1 for a top-level task. */
   getDepth(id: string): number;
+  /** Compares two nodes of equal depth by their order in the outline, older lists first. */
+  compareWithinLevel(firstId: string, secondId: string): number;
   /** The greatest `sortKey` among the node's children, deleted ones included. */
   getLastSortKey(id: string): string | null;
   /** True if the node or one of its ancestors is deleted or unknown. */
