@@ -90,7 +90,7 @@ export const createFakeBilling: FakeFactory<FakeBilling> = ({ showPrompt, system
       return hasOutage ? [] : PLANS;
     },
 
-    async purchasePlan(planId, accountId) {
+    async purchase(planId, accountId) {
       const choices = ['Buy', 'Ask to Buy', 'Decline payment', 'Start outage', 'Cancel purchase'] as const;
       switch (await showPrompt({ title: 'Test store', message: planId, choices })) {
         case 'Buy':
@@ -109,7 +109,7 @@ export const createFakeBilling: FakeFactory<FakeBilling> = ({ showPrompt, system
       }
     },
 
-    async restoreTransactions() {
+    async restore() {
       const choice = await showPrompt({
         title: 'Test store',
         message: 'Choose the state of the subscription to restore.',

@@ -10,7 +10,7 @@ export const createFakePushGateway: FakeFactory<FakePushGateway> = () => {
   const registeredTokens: string[] = [];
   return {
     registeredTokens,
-    registerToken(token) {
+    register(token) {
       registeredTokens.push(token);
       return Promise.resolve();
     },

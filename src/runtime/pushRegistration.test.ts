@@ -5,7 +5,7 @@ import { flushPromises } from '@test/accountDevice';
 
 import { startPushRegistration } from './pushRegistration';
 
-async function startRegistration({ user, permission, pushGateway = { registerToken: jest.fn() } }) {
+async function startRegistration({ user, permission, pushGateway = { register: jest.fn() } }) {
   jest.useFakeTimers();
   const notifications = { getPushToken: jest.fn(async () => 'push-token') };
   const accountStore = createStore(() => ({ user }));
@@ -26,7 +26,7 @@ test('registers once after sign-in', async () => {
   accountStore.setState({ signInProgress: null });
   await flushPromises();
 
-  expect(pushGateway.registerToken.mock.calls).toEqual([['push-token']]);
+  expect(pushGateway.register.mock.calls).toEqual([['push-token']]);
 });
 
 test('registers when a signed-in user allows notifications', async () => {
@@ -38,7 +38,7 @@ test('registers when a signed-in user allows notifications', async () => {
   notificationPermissionStore.setState({ permission: 'granted' });
   await flushPromises();
 
-  expect(pushGateway.registerToken).toHaveBeenCalledWith('push-token');
+  expect(pushGateway.register).toHaveBeenCalledWith('push-token');
 });
 
 test.each([

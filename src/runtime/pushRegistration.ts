@@ -26,7 +26,7 @@ export function startPushRegistration({
     if (!pushGateway || !user || !isAllowed || user === registeredUser) return;
     registeredUser = user;
     try {
-      await pushGateway.registerToken(await notifications.getPushToken());
+      await pushGateway.register(await notifications.getPushToken());
     } catch {
       // The app works without remote push, and the next start registers again.
       registeredUser = null;

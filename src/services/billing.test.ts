@@ -21,8 +21,8 @@ test('reports that the store is unavailable where the module is absent', async (
   const billing = createMockedBilling(null);
 
   expect(await billing.getPlans()).toEqual([]);
-  expect(await billing.purchasePlan(YEARLY_ID, ACCOUNT_ID)).toEqual({ status: 'unavailable' });
-  expect(await billing.restoreTransactions()).toEqual({ status: 'unavailable' });
+  expect(await billing.purchase(YEARLY_ID, ACCOUNT_ID)).toEqual({ status: 'unavailable' });
+  expect(await billing.restore()).toEqual({ status: 'unavailable' });
 });
 
 test('lists the yearly plan first', async () => {
@@ -43,7 +43,7 @@ test('has no plans when the product request fails', async () => {
 test('purchases with the account id as the account token', async () => {
   const purchaseProduct = jest.fn(async () => ({ status: 'success', transaction: NATIVE_TRANSACTION }));
 
-  const result = await createMockedBilling({ purchaseProduct }).purchasePlan(YEARLY_ID, ACCOUNT_ID);
+  const result = await createMockedBilling({ purchaseProduct }).purchase(YEARLY_ID, ACCOUNT_ID);
 
   expect(purchaseProduct).toHaveBeenCalledWith(YEARLY_ID, ACCOUNT_ID);
   expect(result).toEqual({ status: 'purchased', transaction: TRANSACTION });
@@ -56,13 +56,13 @@ test.each([
 ])('reports the purchase error %s as %s', async (code, status) => {
   const billing = createMockedBilling({ purchaseProduct: rejectWithCode(code) });
 
-  expect(await billing.purchasePlan(YEARLY_ID, ACCOUNT_ID)).toEqual({ status });
+  expect(await billing.purchase(YEARLY_ID, ACCOUNT_ID)).toEqual({ status });
 });
 
 test('restores the latest transaction of each purchased plan', async () => {
   const billing = createMockedBilling({ syncTransactions: async () => {}, getLatestTransaction });
 
-  expect(await billing.restoreTransactions()).toEqual({ status: 'restored', transactions: [TRANSACTION] });
+  expect(await billing.restore()).toEqual({ status: 'restored', transactions: [TRANSACTION] });
 });
 
 test('reads the latest transactions without the sync that asks the user to sign in', async () => {

@@ -29,11 +29,11 @@ export interface Billing {
   /** Resolves with no plans if the store is unavailable. */
   getPlans(): Promise<Plan[]>;
   /** The store records `accountId` in the transaction and in its renewals. */
-  purchasePlan(planId: string, accountId: string): Promise<StorePurchaseResult>;
+  purchase(planId: string, accountId: string): Promise<StorePurchaseResult>;
   /** Resolves with the device's latest transaction for each plan, expired and refunded ones included. */
   getLatestTransactions(): Promise<StoreTransaction[]>;
   /** Updates the latest transactions from the store, which can ask the user to sign in. */
-  restoreTransactions(): Promise<StoreRestoreResult>;
+  restore(): Promise<StoreRestoreResult>;
   /** Until this succeeds, the store delivers the transaction to every new subscriber. */
   finishTransaction(transactionId: string): Promise<void>;
   /** Calls `listener` with each unfinished transaction, and with later ones. Returns the unsubscribe function. */
@@ -42,9 +42,9 @@ export interface Billing {
 
 const UNAVAILABLE_BILLING: Billing = {
   getPlans: () => Promise.resolve([]),
-  purchasePlan: () => Promise.resolve({ status: 'unavailable' }),
+  purchase: () => Promise.resolve({ status: 'unavailable' }),
   getLatestTransactions: () => Promise.resolve([]),
-  restoreTransactions: () => Promise.resolve({ status: 'unavailable' }),
+  restore: () => Promise.resolve({ status: 'unavailable' }),
   finishTransaction: () => Promise.resolve(),
   subscribe: () => () => undefined,
 };
@@ -76,7 +76,7 @@ function createStoreKitBilling(storeKit: StoreBillingModule): Billing {
       });
     },
 
-    async purchasePlan(planId, accountId) {
+    async purchase(planId, accountId) {
       try {
         const result = await storeKit.purchaseProduct(planId, accountId);
         if (result.status === 'pending') return result;
@@ -88,7 +88,7 @@ function createStoreKitBilling(storeKit: StoreBillingModule): Billing {
 
     getLatestTransactions: () => readLatestTransactions().catch(() => []),
 
-    async restoreTransactions() {
+    async restore() {
       try {
         await storeKit.syncTransactions();
         return { status: 'restored', transactions: await readLatestTransactions() };

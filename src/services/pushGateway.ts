@@ -1,4 +1,4 @@
 /** A remote push vendor. If the entry point gives one, the app registers the device after each sign-in. */
 export interface PushGateway {
-  registerToken(token: string): Promise<void>;
+  register(token: string): Promise<void>;
 }

@@ -107,7 +107,7 @@ describe('restorePurchases', () => {
 
   test('finds a purchase from the other platform on a device without a store', async () => {
     const device = await startPremiumDevice();
-    jest.spyOn(device.billing, 'restoreTransactions').mockResolvedValue({ status: 'unavailable' });
+    jest.spyOn(device.billing, 'restore').mockResolvedValue({ status: 'unavailable' });
     device.network.setRoute('GET /entitlement', buildEntitlement());
 
     expect(await device.restorePurchases()).toBe('restored');

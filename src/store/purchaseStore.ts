@@ -80,7 +80,7 @@ export function createPurchaseStore({
     const current = await refreshEntitlement();
     if (current.error) return OUTCOME_BY_REQUEST_ERROR[current.error];
 
-    const restore = await billing.restoreTransactions();
+    const restore = await billing.restore();
     const error = await restoreReceipts(accountId, restore.status === 'restored' ? restore.transactions : []);
 
     const { entitlement } = entitlementStore.getState();
@@ -114,7 +114,7 @@ export function createPurchaseStore({
       const blocker = await findPurchaseBlocker(accountId);
       if (blocker) return blocker;
 
-      const purchase = await billing.purchasePlan(planId, accountId);
+      const purchase = await billing.purchase(planId, accountId);
       if (purchase.status !== 'purchased') return OUTCOME_BY_PURCHASE_STATUS[purchase.status];
 
       set({ phase: 'verifying' });
