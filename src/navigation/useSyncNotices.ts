@@ -1,6 +1,7 @@
 import { t } from 'i18next';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 
+import { HasOpenSheetContext } from '@/components/sheet/SheetContext';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useShowMessage } from '@/hooks/useSnackbar';
 import { useSyncStore } from '@/hooks/useSyncStore';
@@ -12,13 +13,15 @@ export function useSyncNotices(): void {
   const showMessage = useShowMessage();
   const rejections = useSyncStore((state) => state.rejections);
   const isOffline = useSyncStore((state) => state.isOffline);
+  const hasOpenSheet = useContext(HasOpenSheetContext);
 
   useEffect(() => {
-    if (rejections.length === 0) return;
+    // A sheet covers the snackbar, so the message would expire unseen.
+    if (rejections.length === 0 || hasOpenSheet) return;
     syncStore.getState().clearRejections();
     const message = describeRejections(taskStore.getState().tree, rejections);
     if (message) showMessage(message);
-  }, [rejections, showMessage, syncStore, taskStore]);
+  }, [rejections, hasOpenSheet, showMessage, syncStore, taskStore]);
 
   useEffect(
     () =>
