@@ -26,6 +26,21 @@ test('a local user signs in, and sharing continues', async ({ device }) => {
   await expect(device.getRow('Kitchen')).toBeVisible();
 });
 
+test('text in quick add is still there after signing in to share', async ({ device }) => {
+  await device.launch({ lists });
+  await device.openLevel('New flat');
+  await device.getTextbox('New task').fill('Balc');
+  await device.tapButton('Share list');
+  await selectAccount(device, createIdToken());
+
+  await device.tapButton('Sign in to share');
+  await device.tapButton('Continue with Google');
+  await device.tapButton('Back');
+
+  await device.tapButton('Add task');
+  await expect(device.getRow('Balc')).toBeVisible();
+});
+
 test('an invite link gives a new user the whole tree', async ({ device, createDevice }) => {
   const owner = await launchSignedIn(await createDevice(), 'Alex', { lists });
   const inviteUrl = `stepwell://join/${await createInvite(owner, 'New flat')}`;

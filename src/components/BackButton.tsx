@@ -8,6 +8,12 @@ export function BackButton({ color }: { color?: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <IconButton icon="chevron-back" label={t('common.back')} color={color} onPress={navigation.goBack} />
+    <IconButton
+      icon="chevron-back"
+      label={t('common.back')}
+      color={color}
+      isRepeatable
+      onPress={navigation.goBack}
+    />
   );
 }

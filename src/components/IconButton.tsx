@@ -12,11 +12,25 @@ interface IconButtonProps {
   onPress: () => void;
   color?: string;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color, isDisabled }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  isDisabled,
+  isRepeatable,
+}: IconButtonProps): ReactElement {
   return (
-    <PressableScale aria-label={label} onPress={onPress} disabled={isDisabled} style={styles.button}>
+    <PressableScale
+      aria-label={label}
+      onPress={onPress}
+      disabled={isDisabled}
+      isRepeatable={isRepeatable}
+      style={styles.button}
+    >
       <Icon name={icon} size="lg" color={color} />
     </PressableScale>
   );

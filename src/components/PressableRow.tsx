@@ -3,7 +3,7 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 
 import { createStyles } from '@/theme';
 
-import { useFocusReturn } from './sheet/FocusReturnContext';
+import { usePressHandler } from './usePressHandler';
 
 interface PressableRowProps extends Omit<PressableProps, 'style' | 'onPress'> {
   'aria-label': string;
@@ -14,14 +14,11 @@ interface PressableRowProps extends Omit<PressableProps, 'style' | 'onPress'> {
 /** A full-width button that highlights while pressed. */
 export function PressableRow({ onPress, style, ...props }: PressableRowProps): ReactElement {
   const styles = useStyles();
-  const setFocusReturnTarget = useFocusReturn();
+  const handlePress = usePressHandler(onPress);
   return (
     <Pressable
       role="button"
-      onPress={(event) => {
-        setFocusReturnTarget(event);
-        onPress();
-      }}
+      onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...props}
     />

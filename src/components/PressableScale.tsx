@@ -5,21 +5,28 @@ import Animated, { interpolate, useAnimatedStyle, useSharedValue, withSpring } f
 import { useReduceMotion } from '@/hooks/useReduceMotion';
 import { opacities, scales, spring } from '@/theme';
 
-import { useFocusReturn } from './sheet/FocusReturnContext';
+import { usePressHandler } from './usePressHandler';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 interface PressableScaleProps extends Omit<PressableProps, 'style' | 'onPress'> {
   'aria-label': string;
   onPress: () => void;
+  /** Accepts both taps of a double tap. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A button that shrinks while pressed, or fades when Reduce Motion is on. */
-export function PressableScale({ onPress, style, ...props }: PressableScaleProps): ReactElement {
+export function PressableScale({
+  onPress,
+  isRepeatable,
+  style,
+  ...props
+}: PressableScaleProps): ReactElement {
   const isMotionReduced = useReduceMotion();
-  const setFocusReturnTarget = useFocusReturn();
+  const handlePress = usePressHandler(onPress, { isRepeatable });
   const pressProgress = useSharedValue(0);
   const restingOpacity = props.disabled ? opacities.disabled : 1;
   const pressedOpacity = isMotionReduced ? opacities.disabled : restingOpacity;
@@ -35,10 +42,7 @@ export function PressableScale({ onPress, style, ...props }: PressableScaleProps
       role="button"
       onPressIn={() => pressProgress.set(withSpring(1, spring))}
       onPressOut={() => pressProgress.set(withSpring(0, spring))}
-      onPress={(event) => {
-        setFocusReturnTarget(event);
-        onPress();
-      }}
+      onPress={handlePress}
       style={[style, pressStyle]}
       {...props}
     />

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { SheetHost } from '@/components/sheet/SheetHost';
 import { Snackbar } from '@/components/Snackbar';
 import { useReduceMotion } from '@/hooks/useReduceMotion';
@@ -26,6 +27,7 @@ import { type Theme, useTheme } from '@/theme';
 import { Stack } from './routes';
 import { useAppReload } from './useAppReload';
 import { useDeepLinks } from './useDeepLinks';
+import { useDraftRemapping } from './useDraftRemapping';
 import { usePremiumNotices } from './usePremiumNotices';
 import { useReminderNavigation } from './useReminderNavigation';
 import { useSyncNotices } from './useSyncNotices';
@@ -42,6 +44,7 @@ function AppEventListeners(): null {
   useSyncNotices();
   usePremiumNotices();
   useAppReload();
+  useDraftRemapping();
   return null;
 }
 
@@ -59,28 +62,30 @@ export function RootNavigator(): ReactElement {
       direction={theme.isRtl ? 'rtl' : 'ltr'}
       onReady={() => setIsReady(true)}
     >
-      <SheetHost>
-        <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, animation }}>
-          {hasCompletedOnboarding ? (
-            <>
-              <Stack.Screen name="Home" component={HomeScreen} />
-              <Stack.Screen name="Level" component={LevelScreen} />
-              <Stack.Screen name="Search" component={SearchScreen} />
-              <Stack.Screen name="Calendar" component={CalendarScreen} />
-              <Stack.Screen name="UpNext" component={UpNextScreen} />
-              <Stack.Screen name="SharedList" component={SharedListScreen} />
-              <Stack.Screen name="Settings" component={SettingsScreen} />
-              <Stack.Screen name="Account" component={AccountScreen} />
-              <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
-              <Stack.Screen name="ImportExport" component={ImportExportScreen} />
-            </>
-          ) : (
-            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-          )}
-        </Stack.Navigator>
-        <Snackbar />
-        {isReady && <AppEventListeners />}
-      </SheetHost>
+      <DoubleTapGuard>
+        <SheetHost>
+          <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, animation }}>
+            {hasCompletedOnboarding ? (
+              <>
+                <Stack.Screen name="Home" component={HomeScreen} />
+                <Stack.Screen name="Level" component={LevelScreen} />
+                <Stack.Screen name="Search" component={SearchScreen} />
+                <Stack.Screen name="Calendar" component={CalendarScreen} />
+                <Stack.Screen name="UpNext" component={UpNextScreen} />
+                <Stack.Screen name="SharedList" component={SharedListScreen} />
+                <Stack.Screen name="Settings" component={SettingsScreen} />
+                <Stack.Screen name="Account" component={AccountScreen} />
+                <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+                <Stack.Screen name="ImportExport" component={ImportExportScreen} />
+              </>
+            ) : (
+              <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+            )}
+          </Stack.Navigator>
+          <Snackbar />
+          {isReady && <AppEventListeners />}
+        </SheetHost>
+      </DoubleTapGuard>
     </NavigationContainer>
   );
 }

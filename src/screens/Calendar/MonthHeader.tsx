@@ -33,12 +33,14 @@ export function MonthHeader({ month, canShiftMonth, shiftMonth }: MonthNavigatio
           icon="chevron-back"
           label={t('calendarScreen.previousMonth')}
           isDisabled={!canShiftMonth(-1)}
+          isRepeatable
           onPress={() => shiftMonth(-1)}
         />
         <IconButton
           icon="chevron-forward"
           label={t('calendarScreen.nextMonth')}
           isDisabled={!canShiftMonth(1)}
+          isRepeatable
           onPress={() => shiftMonth(1)}
         />
       </View>

@@ -73,6 +73,7 @@ export function ParentPickerSheet({ taskId, initialNodeId, onClose }: ParentPick
           icon="chevron-back"
           label={t('move.up')}
           isDisabled={!node}
+          isRepeatable
           onPress={() => showLevel(node?.kind === 'task' ? node.parentNodeId : ROOT_ID)}
         />
         <Text variant="bodyStrong" numberOfLines={3} style={styles.path}>
