@@ -28,8 +28,9 @@ import { Stack } from './routes';
 import { useAppReload } from './useAppReload';
 import { useDeepLinks } from './useDeepLinks';
 import { useDraftRemapping } from './useDraftRemapping';
-import { usePremiumNotices } from './usePremiumNotices';
+import { usePremiumNotice } from './usePremiumNotice';
 import { useReminderNavigation } from './useReminderNavigation';
+import { useRemovedListNotice } from './useRemovedListNotice';
 import { useSyncNotices } from './useSyncNotices';
 
 function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
@@ -42,7 +43,8 @@ function AppEventListeners(): null {
   useDeepLinks();
   useReminderNavigation();
   useSyncNotices();
-  usePremiumNotices();
+  useRemovedListNotice();
+  usePremiumNotice();
   useAppReload();
   useDraftRemapping();
   return null;

@@ -24,7 +24,6 @@ export interface Option<Value> {
   label: string;
   detail?: string;
   icon?: IconName;
-  isDestructive?: boolean;
 }
 
 interface OptionPicker<Value> {
@@ -48,7 +47,7 @@ function OptionSheet<Value>({
   onClose,
 }: OptionSheetProps<Value>): ReactElement {
   const { t } = useTranslation();
-  const { colors, accent } = useTheme();
+  const { accent } = useTheme();
   const [query, setQuery] = useState('');
   const normalizedQuery = normalizeSearchText(query.trim());
   const matches = options.filter(({ label, detail = '' }) =>
@@ -75,7 +74,7 @@ function OptionSheet<Value>({
             message={t('picker.noMatchesHint')}
           />
         }
-        renderItem={({ item: { value, label, detail, icon, isDestructive }, index }) => (
+        renderItem={({ item: { value, label, detail, icon }, index }) => (
           <Card isFirst={index === 0} isLast={index === matches.length - 1}>
             {index > 0 && <Separator hasLeadingIcon={icon !== undefined} />}
             <PressableRow
@@ -84,12 +83,7 @@ function OptionSheet<Value>({
               aria-checked={isMenu ? undefined : value === selectedValue}
               onPress={() => onClose(value)}
             >
-              <RowContent
-                icon={icon}
-                label={label}
-                detail={detail}
-                color={isDestructive ? colors.danger : undefined}
-              >
+              <RowContent icon={icon} label={label} detail={detail}>
                 {value === selectedValue && <Icon name="checkmark-sharp" color={accent.main} />}
               </RowContent>
             </PressableRow>

@@ -22,7 +22,7 @@ import { Separator } from '../Separator';
 import type { SwipeAction } from '../swipe/SwipeActionPanel';
 import { SwipeRow } from '../swipe/SwipeRow';
 
-interface TaskRowProps extends TaskRowContent, Partial<ReorderRowProps> {
+export interface TaskRowProps extends TaskRowContent, Partial<ReorderRowProps> {
   id: string;
   isFirst: boolean;
   isLast: boolean;

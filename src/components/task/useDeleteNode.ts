@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { deleteList, deleteTask } from '@/domain/edits';
+import { isListOwner } from '@/domain/sharing';
 import { getNodeTitle } from '@/domain/tree/nodes';
 import type { TaskList } from '@/domain/types';
 import { useLevelNavigation } from '@/hooks/useLevelNavigation';
@@ -18,8 +19,8 @@ export function useDeleteNode(): (nodeId: string) => Promise<boolean> {
   const confirmAction = useConfirm();
   const showMessage = useShowMessage();
 
-  async function canDeleteSharedList(list: TaskList): Promise<boolean> {
-    if (list.ownerId !== taskStore.getState().accountId) {
+  async function confirmSharedListDeletion(list: TaskList): Promise<boolean> {
+    if (!isListOwner(list, taskStore.getState().accountId)) {
       showMessage(t('listEditor.onlyOwnerDeletes'));
       return false;
     }
@@ -35,7 +36,7 @@ export function useDeleteNode(): (nodeId: string) => Promise<boolean> {
     const node = tree.getNode(nodeId);
     if (!node || tree.isDeleted(nodeId)) return false;
     const isList = node.kind === 'list';
-    if (isList && node.list.shared && !(await canDeleteSharedList(node.list))) return false;
+    if (isList && node.list.shared && !(await confirmSharedListDeletion(node.list))) return false;
 
     leaveLevel(nodeId);
     const { undo } = commitEdit((context) =>

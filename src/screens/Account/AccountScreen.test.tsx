@@ -111,16 +111,25 @@ describe('signing out', () => {
     expect(screen.getByText(/^Your lists stay in your account/)).toBeOnTheScreen();
   });
 
-  test('clears quick-add drafts and earlier messages', async () => {
+  test('clears quick add drafts', async () => {
     const { runtime } = await renderSignedInApp();
     await openAccountScreen();
     runtime.draftsByNodeId.set('list', 'Private draft');
-    await runAndSettle(() => runtime.snackbarStore.getState().showMessage('Deleted “Private”'));
     await press('Sign out');
 
     await press('Sign out');
 
     expect(runtime.draftsByNodeId.size).toBe(0);
+  });
+
+  test('clears earlier snackbar messages', async () => {
+    const { runtime } = await renderSignedInApp();
+    await openAccountScreen();
+    await runAndSettle(() => runtime.snackbarStore.getState().showMessage('Deleted “Private”'));
+    await press('Sign out');
+
+    await press('Sign out');
+
     expect(runtime.snackbarStore.getState().entries).toMatchObject([{ message: 'Signed out' }]);
   });
 });

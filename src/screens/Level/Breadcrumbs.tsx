@@ -45,7 +45,6 @@ export function Breadcrumbs({ nodeId }: { nodeId: string }): ReactElement {
       key: node.id,
       text: isolateText(shortenTitle(title)),
       label: title,
-
       onPress: () => openLevel(node.id),
     };
   }

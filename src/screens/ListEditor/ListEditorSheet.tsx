@@ -10,6 +10,7 @@ import { useDeleteNode } from '@/components/task/useDeleteNode';
 import { TextField } from '@/components/TextField';
 import { pickChangedFields } from '@/domain/changes';
 import { createList, updateList } from '@/domain/edits';
+import { isListOwner } from '@/domain/sharing';
 import { PALETTE_KEYS, type TaskList } from '@/domain/types';
 import { useTaskStore } from '@/hooks/useTaskStore';
 import { getTitleErrorMessage } from '@/i18n/taskText';
@@ -78,7 +79,7 @@ export function ListEditorSheet({ list, onClose }: ListEditorSheetProps): ReactE
       <View style={styles.buttons}>
         <Button label={list ? t('common.save') : t('listEditor.create')} onPress={handleSave} />
         <View style={styles.secondaryButtons}>
-          {list && (!list.shared || list.ownerId === accountId) && (
+          {list && (!list.shared || isListOwner(list, accountId)) && (
             <Button
               label={t('listEditor.delete')}
               icon="trash-outline"

@@ -6,7 +6,7 @@ import { getTaskTitles, queryRow } from '@test/rows';
 const TREE = {
   Flat: {
     Kitchen: { Café: {}, Tiles: { $: { notes: 'Hand-painted' } } },
-    'Old café': { $: { deleted: true } },
+    Carpet: { $: { deleted: true } },
   },
 };
 
@@ -17,8 +17,14 @@ async function searchFor(query, tree = TREE) {
   await finishTransitions();
 }
 
-test('results ignore accents and leave out deleted tasks', async () => {
+test('results ignore case and accents', async () => {
   await searchFor('CAFE');
+
+  expect(getTaskTitles()).toEqual(['Café']);
+});
+
+test('results exclude deleted tasks', async () => {
+  await searchFor('Ca');
 
   expect(getTaskTitles()).toEqual(['Café']);
 });

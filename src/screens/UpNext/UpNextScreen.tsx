@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -9,21 +9,18 @@ import { Collapsible } from '@/components/Collapsible';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { ScreenTitle } from '@/components/ScreenTitle';
-import { TaskRow } from '@/components/task/TaskRow';
 import type { TaskTree } from '@/domain/tree/types';
 import { getUpNextTasks, UP_NEXT_SECTIONS, type UpNextSection } from '@/domain/upNext';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { useExitingIds } from '@/hooks/useExitingIds';
-import { useLevelNavigation } from '@/hooks/useLevelNavigation';
 import { useNow } from '@/hooks/useNow';
-import { usePathText } from '@/hooks/usePathText';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { SNACKBAR_CLEARANCE } from '@/hooks/useSnackbar';
 import { useTaskStore } from '@/hooks/useTaskStore';
 import { spacing } from '@/theme';
 
+import { TaskRowWithPath } from './TaskRowWithPath';
 import { UpNextSectionHeader } from './UpNextSectionHeader';
-import { useTaskEditor } from '../TaskEditor/useTaskEditor';
 
 /** Returns the name of each section that has tasks, followed by the ids of those tasks. */
 function getRowIds(tree: TaskTree, now: Date): string[] {
@@ -41,35 +38,6 @@ function isTaskId(rowId: string | undefined): boolean {
   return rowId !== undefined && !isSection(rowId);
 }
 
-interface UpNextTaskRowProps {
-  id: string;
-  hasSeparator: boolean;
-  isLast: boolean;
-}
-
-const UpNextTaskRow = memo(function UpNextTaskRow({
-  id,
-  hasSeparator,
-  isLast,
-}: UpNextTaskRowProps): ReactElement {
-  const parentNodeId = useTaskStore(({ tree }) => tree.getTaskNode(id)?.parentNodeId ?? id);
-  const path = usePathText(parentNodeId);
-  const { revealTask } = useLevelNavigation();
-  const openTaskEditor = useTaskEditor();
-
-  return (
-    <TaskRow
-      id={id}
-      path={path}
-      isFirst={false}
-      hasSeparator={hasSeparator}
-      isLast={isLast}
-      onPress={revealTask}
-      onEdit={openTaskEditor}
-    />
-  );
-});
-
 export function UpNextScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -82,8 +50,9 @@ export function UpNextScreen(): ReactElement {
   function renderRow(id: string, index: number): ReactElement {
     if (isSection(id)) return <UpNextSectionHeader section={id} />;
     return (
-      <UpNextTaskRow
+      <TaskRowWithPath
         id={id}
+        isFirst={false}
         hasSeparator={isTaskId(renderedIds[index - 1])}
         isLast={!isTaskId(renderedIds[index + 1])}
       />
