@@ -1,7 +1,7 @@
 import { installClock } from './support/deviceFeatures';
 import { expect, test } from './support/fixtures';
 import { setDeviceLocale } from './support/language';
-import { selectLevelAction } from './support/outline';
+import { selectLevelAction } from './support/screenActions';
 
 const TAP_INTERVAL_MS = 250;
 // The clock only moves forward, so the pause must be later than the call that requests it.
