@@ -44,7 +44,12 @@ export function SnackbarContent({ entry, hasOlderEntry }: SnackbarContentProps):
         </Text>
         {entry.undo && (
           <>
-            <PressableScale aria-label={t('common.undo')} onPress={handleUndo} style={styles.undo}>
+            <PressableScale
+              aria-label={t('common.undo')}
+              isRepeatable
+              onPress={handleUndo}
+              style={styles.undo}
+            >
               <Text variant="bodyStrong" color={inverseAccent}>
                 {t('common.undo')}
               </Text>

@@ -22,6 +22,7 @@ export function TaskCheckbox({ node, style }: TaskCheckboxProps): ReactElement {
       role="checkbox"
       aria-label={title}
       aria-checked={done}
+      isRepeatable
       onPress={() => toggleDone(node.id)}
       style={style}
     >
