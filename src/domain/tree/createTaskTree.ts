@@ -8,6 +8,7 @@ import { createEntryGraph } from './entryGraph';
 import { findNextOpenTasks } from './nextOpenTasks';
 import { compareSortKeys } from './rank';
 import { readListNode, readNode, readTaskNode } from './readNode';
+import { createSearchIndex } from './searchIndex';
 import type { MutableTaskTree, RowUpdate, TreeNode } from './types';
 
 function compareCreationTimes(first: TaskList, second: TaskList): number {
@@ -21,6 +22,7 @@ function getDeletionTimeMs({ row }: Entry): number {
 export function createTaskTree(initialRows: Rows = { lists: [], tasks: [] }): MutableTaskTree {
   const graph = createEntryGraph();
   const deadlineIndex = createDeadlineIndex(isDeleted);
+  const searchIndex = createSearchIndex();
   const deletedRootIds = new Set<string>();
   let listIds: readonly string[] = [];
 
@@ -57,15 +59,16 @@ export function createTaskTree(initialRows: Rows = { lists: [], tasks: [] }): Mu
   function applyRows({ lists, tasks, removedIds = [] }: RowUpdate): void {
     for (const list of lists) {
       indexDeletion(list);
-      graph.putList(list);
+      searchIndex.putEntry(graph.putList(list));
     }
     for (const task of tasks) {
       indexDeletion(task);
       deadlineIndex.replaceTask(getTask(task.id), task);
-      graph.putTask(task);
+      searchIndex.putEntry(graph.putTask(task));
     }
     for (const entry of getEntries(removedIds)) {
       deletedRootIds.delete(entry.row.id);
+      searchIndex.removeEntry(entry);
       if (entry.kind === 'task') deadlineIndex.replaceTask(entry.row, undefined);
       graph.removeEntry(entry);
     }
@@ -93,6 +96,7 @@ export function createTaskTree(initialRows: Rows = { lists: [], tasks: [] }): Mu
     getLastSortKey: (id) => getEntry(id)?.children.at(-1)?.row.sortKey ?? null,
     getOpenTasksByDeadline: deadlineIndex.getOpenTasksByDeadline,
     getNextReminders: deadlineIndex.getNextReminders,
+    visitMatches: searchIndex.visitMatches,
     getNextOpenTasks: (count, listId) => findNextOpenTasks(getEntries(listId ? [listId] : listIds), count),
 
     getNode(id) {
@@ -108,15 +112,6 @@ export function createTaskTree(initialRows: Rows = { lists: [], tasks: [] }): Mu
     getListNode(id) {
       const entry = graph.lists.get(id);
       return entry && readListNode(entry);
-    },
-
-    visitMatches(term, visit) {
-      for (const entries of [graph.lists, graph.tasks]) {
-        for (const entry of entries.values()) {
-          if (!entry.searchText.includes(term)) continue;
-          if (!visit(entry.row, entry.searchTitle.includes(term) ? 'title' : 'notes')) return;
-        }
-      }
     },
 
     compareWithinLevel(firstId, secondId) {

@@ -10,6 +10,12 @@ export interface EntryLocation {
   isDeleted: boolean;
 }
 
+export interface SearchChunk {
+  entries: Entry[];
+  /** The `searchText` of all `entries`; null until the next search. */
+  joinedText: string | null;
+}
+
 /** The mutable record behind a node. Entries never leave this directory. */
 interface BaseEntry<Kind, Row, Node> {
   kind: Kind;
@@ -30,6 +36,7 @@ interface BaseEntry<Kind, Row, Node> {
   searchTitle: string;
   /** `searchTitle`, then a line break and the normalized notes if there are any. */
   searchText: string;
+  searchChunk: SearchChunk | null;
   /** See `getRank`. */
   rank: number;
   isAllDay: boolean;
@@ -70,6 +77,7 @@ function createEntry<Kind, Row, Node>(kind: Kind, row: Row): BaseEntry<Kind, Row
     children: [],
     searchTitle: '',
     searchText: '',
+    searchChunk: null,
     rank: Infinity,
     isAllDay: false,
     nextAllDayTask: null,

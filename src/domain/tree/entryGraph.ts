@@ -14,8 +14,8 @@ import { refreshEntries } from './rollup';
 interface EntryGraph {
   lists: ReadonlyMap<string, ListEntry>;
   tasks: ReadonlyMap<string, TaskEntry>;
-  putList(list: TaskList): void;
-  putTask(task: Task): void;
+  putList(list: TaskList): ListEntry;
+  putTask(task: Task): TaskEntry;
   removeEntry(entry: Entry): void;
   commitUpdates(): void;
   getLocation(entry: Entry): EntryLocation;
@@ -96,6 +96,7 @@ export function createEntryGraph(): EntryGraph {
       const entry = upsertListEntry(existing, list);
       lists.set(list.id, entry);
       changedEntries.push(entry);
+      return entry;
     },
 
     putTask(task) {
@@ -109,6 +110,7 @@ export function createEntryGraph(): EntryGraph {
       if (hasMoved || hasDeletionChanged) invalidateLocations(entry);
       if (hasDeletionChanged || previous?.sortKey !== task.sortKey) markChildrenStale(entry.parent);
       changedEntries.push(entry);
+      return entry;
     },
 
     removeEntry(entry) {
