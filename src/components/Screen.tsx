@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, sizes, spacing } from '@/theme';
 
 import { BackButton } from './BackButton';
+import { FixedBar } from './FixedBar';
 import { OfflinePill } from './OfflinePill';
 
 interface ScreenProps {
@@ -21,11 +22,11 @@ export function Screen({ actions, children }: ScreenProps): ReactElement {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <View style={styles.bar}>
+      <FixedBar style={styles.bar}>
         <BackButton />
         <OfflinePill />
         <View style={styles.actions}>{actions}</View>
-      </View>
+      </FixedBar>
       {children}
     </View>
   );

@@ -1,9 +1,12 @@
-import { Children, type ReactElement, type Ref } from 'react';
+import { Children, createContext, type ReactElement, type Ref, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { createStyles } from '@/theme';
 import { getMaxFontScale } from '@/theme/fontScale';
 import { getDisplayFont, type TextVariant, textVariants } from '@/theme/typography';
+
+/** Lowers the maximum font scale of the text inside its provider. */
+export const FontScaleLimitContext = createContext(Infinity);
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,13 +26,14 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const styles = useStyles();
+  const fontScaleLimit = useContext(FontScaleLimitContext);
   const plainText = Children.toArray(props.children)
     .filter((child) => typeof child === 'string')
     .join('');
 
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(textVariants[variant].fontSize)}
+      maxFontSizeMultiplier={Math.min(fontScaleLimit, getMaxFontScale(textVariants[variant].fontSize))}
       style={[
         styles.text,
         textVariants[variant],

@@ -2,9 +2,6 @@ const MAX_FONT_SCALE = 1.65;
 // Above this size, one long word no longer fits a narrow phone.
 const MAX_SCALED_FONT_SIZE = 30;
 
-/** The limit in bars that do not scroll, where larger text would take the content's space. */
-export const MAX_BAR_FONT_SCALE = 1.1;
-
 /** Returns the largest factor by which the system's text size may enlarge `fontSize`. */
 export function getMaxFontScale(fontSize: number): number {
   return Math.max(1, Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / fontSize));

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Chip } from '@/components/Chip';
+import { FixedBar } from '@/components/FixedBar';
 import { Logo } from '@/components/Logo';
 import { PressableRow } from '@/components/PressableRow';
 import { Text } from '@/components/Text';
@@ -12,7 +13,6 @@ import { useServices } from '@/hooks/useRuntime';
 import { joinPhrases } from '@/i18n/joinPhrases';
 import type { Ad } from '@/services/adSlot';
 import { createStyles, sizes, spacing } from '@/theme';
-import { MAX_BAR_FONT_SCALE } from '@/theme/fontScale';
 
 import { usePaywall } from '../Paywall/usePaywall';
 
@@ -30,7 +30,7 @@ function AdContent(): ReactElement {
 
   return (
     // Home pads this view's container by the inset; the negative margin draws the background under it.
-    <View style={[styles.banner, { paddingBottom: bottom, marginBottom: -bottom }]}>
+    <FixedBar style={[styles.banner, { paddingBottom: bottom, marginBottom: -bottom }]}>
       <PressableRow
         aria-label={joinPhrases([t('premium.adLabel'), title, body])}
         onPress={() => (ad ? links.openUrl(ad.url) : openPaywall({ kind: 'ad' }))}
@@ -38,16 +38,16 @@ function AdContent(): ReactElement {
       >
         {!ad && <Logo size={sizes.swatch} />}
         <View style={styles.texts}>
-          <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={1}>
             {title}
           </Text>
-          <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} variant="detail" isSecondary numberOfLines={2}>
+          <Text variant="detail" isSecondary numberOfLines={2}>
             {body}
           </Text>
         </View>
         <Chip label={t('premium.adLabel')} />
       </PressableRow>
-    </View>
+    </FixedBar>
   );
 }
 

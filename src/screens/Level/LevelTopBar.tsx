@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Animated, {
   type SharedValue,
   useAnimatedStyle,
@@ -11,6 +10,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from '@/components/BackButton';
+import { FixedBar } from '@/components/FixedBar';
 import { IconButton } from '@/components/IconButton';
 import { OfflinePill } from '@/components/OfflinePill';
 import { Text } from '@/components/Text';
@@ -20,7 +20,6 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useContainingList, useTaskStore } from '@/hooks/useTaskStore';
 import { isolateText } from '@/i18n/isolateText';
 import { createStyles, durations, sizes, spacing, useTheme } from '@/theme';
-import { MAX_BAR_FONT_SCALE } from '@/theme/fontScale';
 
 import { LevelMenuButton } from './LevelMenuButton';
 import { useNodeEditor } from './useNodeEditor';
@@ -52,22 +51,16 @@ export function LevelTopBar({ nodeId, scrollOffset, isHeaderHidden }: LevelTopBa
   }));
 
   return (
-    <View style={[styles.bar, { paddingTop: insets.top }]}>
+    <FixedBar style={[styles.bar, { paddingTop: insets.top }]}>
       <BackButton color={color} />
       <OfflinePill />
       {node && list && (
         <>
           <Animated.View aria-hidden style={[styles.summary, summaryStyle]}>
-            <Text
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              variant="heading"
-              color={color}
-              numberOfLines={1}
-              style={styles.title}
-            >
+            <Text variant="heading" color={color} numberOfLines={1} style={styles.title}>
               {isolateText(getNodeTitle(node))}
             </Text>
-            <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} variant="detailStrong" color={color}>
+            <Text variant="detailStrong" color={color}>
               {formatPercent(getProgressPercent(node))}
             </Text>
           </Animated.View>
@@ -86,7 +79,7 @@ export function LevelTopBar({ nodeId, scrollOffset, isHeaderHidden }: LevelTopBa
           <LevelMenuButton nodeId={nodeId} />
         </>
       )}
-    </View>
+    </FixedBar>
   );
 }
 

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from '@/components/BackButton';
+import { FixedBar } from '@/components/FixedBar';
 import { OfflinePill } from '@/components/OfflinePill';
 import { Text } from '@/components/Text';
 import { TintedHeader } from '@/components/TintedHeader';
@@ -41,10 +42,10 @@ export function SharedListPage({ list }: { list: TaskList }): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <View style={[styles.bar, { paddingTop: insets.top + spacing.xs }]}>
+      <FixedBar style={[styles.bar, { paddingTop: insets.top + spacing.xs }]}>
         <BackButton color={color} />
         <OfflinePill />
-      </View>
+      </FixedBar>
       <ScrollView
         ref={scrollViewRef}
         bounces={false}
