@@ -85,6 +85,8 @@ export async function migrateDatabase(database: Database): Promise<void> {
   if (storedVersion > MIGRATIONS.length) throw new NewerDatabaseError(storedVersion);
 
   await database.execute('PRAGMA journal_mode = WAL');
+  // 16 MB holds the id index of 100,000 tasks, which a bulk insert writes in random order.
+  await database.execute('PRAGMA cache_size = -16000');
   for (const [index, sql] of MIGRATIONS.entries()) {
     if (index < storedVersion) continue;
     await runInTransaction(database, () => database.execute(`${sql} PRAGMA user_version = ${index + 1};`));
